@@ -1,0 +1,3 @@
+export * from "./format";
+export * from "./geometry";
+export * from "./parse-coordinates";

@@ -1,0 +1,25 @@
+import type { DateQualifier } from "../records";
+import { MONTH_NAMES } from "./calendar";
+import { getBirthDate, getDeathDate, type LifeDate, type LifeDateFields } from "./life-date";
+
+const YEAR_PREFIXES: Record<DateQualifier, string> = { about: "c. ", before: "bef. ", after: "aft. " };
+
+/** Returns "14 March 1931" or "about 1931". `parseLifeDate` reads the result back to the same value. */
+export function formatLifeDate({ date, qualifier }: LifeDate): string {
+  const [year, month, day] = date.split("-").map(Number);
+  return [qualifier, day, MONTH_NAMES[month - 1], year].filter(Boolean).join(" ");
+}
+
+function formatYear({ date, qualifier }: LifeDate): string {
+  return `${qualifier ? YEAR_PREFIXES[qualifier] : ""}${Number(date.slice(0, 4))}`;
+}
+
+/** Returns "1931–2004", "Born 1958", "Died c. 1900" or an empty string. */
+export function formatLifespan(person: LifeDateFields): string {
+  const birth = getBirthDate(person);
+  const death = getDeathDate(person);
+  if (birth) {
+    return death ? `${formatYear(birth)}–${formatYear(death)}` : `Born ${formatYear(birth)}`;
+  }
+  return death ? `Died ${formatYear(death)}` : "";
+}

@@ -1,0 +1,17 @@
+import type { DateQualifier, Person } from "../records";
+
+export interface LifeDate {
+  /** YYYY, YYYY-MM or YYYY-MM-DD. */
+  readonly date: string;
+  readonly qualifier?: DateQualifier;
+}
+
+export type LifeDateFields = Pick<Person, "birthDate" | "birthQualifier" | "deathDate" | "deathQualifier">;
+
+export function getBirthDate(person: LifeDateFields): LifeDate | undefined {
+  return person.birthDate ? { date: person.birthDate, qualifier: person.birthQualifier } : undefined;
+}
+
+export function getDeathDate(person: LifeDateFields): LifeDate | undefined {
+  return person.deathDate ? { date: person.deathDate, qualifier: person.deathQualifier } : undefined;
+}
