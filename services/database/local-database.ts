@@ -1,0 +1,184 @@
+import { chunk, Mutex, omit, sumBy } from "es-toolkit";
+import { z } from "zod";
+import {
+  createEditTimestamp,
+  isNewerVersion,
+  type Photo,
+  type RecordBatch,
+  recordSchemas,
+  type SyncedRecord,
+  TABLE_NAMES,
+  type TableName,
+  type Transaction,
+  type UploadState,
+} from "@/domain/records";
+import type { KeyValueStorage } from "@/services/device/key-value-storage";
+import { createRecordStore, type RecordStore } from "@/store/record-store";
+import { yieldToEventLoop } from "@/utils/event-loop";
+import type { BucketEntry } from "./bucket-format";
+import { type EntriesByTable, openBucketStorage } from "./bucket-storage";
+import { createDocumentStore, type DocumentStore } from "./document-store";
+import { throwStorageError } from "./storage-error";
+
+const SYNC_STATE_DOCUMENT = "sync-state";
+const VALIDATION_CHUNK_SIZE = 2000;
+
+const syncStateSchema = z.object({
+  cursor: z.number(),
+  /** The server's clock minus this device's clock. */
+  clockOffsetMs: z.number(),
+});
+type SyncState = z.output<typeof syncStateSchema>;
+
+/** One account's records on this device. Each write resolves after it is persisted and visible in `records`. */
+export interface LocalDatabase {
+  readonly records: RecordStore;
+  readonly documents: DocumentStore;
+  /** True when opening found a corrupt bucket. The sync cursor was reset, so the server resends what it holds. */
+  readonly wasRepaired: boolean;
+  /** Validates and stamps a user edit. Saving a deleted record restores it. */
+  commit(transaction: Transaction): Promise<void>;
+  /** Does not restamp the photo. */
+  setUploadState(photoId: string, uploadState: UploadState): Promise<void>;
+  countUnsynced(): number;
+  /** Yields each record that the server has not acknowledged, tombstones included, in its wire format. */
+  iterateUnsynced(): Iterable<[TableName, SyncedRecord]>;
+  /**
+   * Applies versions that the server holds: records it sent, and records it acknowledged. A newer version replaces the
+   * local one, an equal version marks it as synced, and an older version is ignored.
+   */
+  applyServerVersions(batch: RecordBatch): Promise<void>;
+  getSyncState(): SyncState;
+  setSyncState(syncState: SyncState): Promise<void>;
+}
+
+interface LocalDatabaseOptions {
+  storage: KeyValueStorage;
+  keyPrefix: string;
+  getNowMs?: () => number;
+}
+
+function mapTables<T>(getValue: (tableName: TableName) => T): Record<TableName, T> {
+  return Object.fromEntries(TABLE_NAMES.map((name) => [name, getValue(name)])) as Record<TableName, T>;
+}
+
+export async function openLocalDatabase({
+  storage,
+  keyPrefix,
+  getNowMs = Date.now,
+}: LocalDatabaseOptions): Promise<LocalDatabase> {
+  const records = createRecordStore();
+  const documents = createDocumentStore(storage, keyPrefix);
+  const unsyncedRecords = mapTables(() => new Map<string, SyncedRecord>());
+  const writeMutex = new Mutex();
+  let syncState = (await documents.read(SYNC_STATE_DOCUMENT, syncStateSchema)) ?? { cursor: 0, clockOffsetMs: 0 };
+  let wasRepaired = false;
+
+  const buckets = await openBucketStorage(storage, keyPrefix, async () => {
+    wasRepaired = true;
+    await setSyncState({ ...syncState, cursor: 0 });
+  });
+
+  async function setSyncState(nextState: SyncState): Promise<void> {
+    await documents.write(SYNC_STATE_DOCUMENT, nextState);
+    syncState = nextState;
+  }
+
+  function publishEntries(entriesByTable: EntriesByTable): void {
+    for (const name of TABLE_NAMES) {
+      for (const [record, isSynced] of entriesByTable[name] ?? []) {
+        if (isSynced) {
+          unsyncedRecords[name].delete(record.id);
+        } else {
+          unsyncedRecords[name].set(record.id, record);
+        }
+      }
+    }
+    records.applyBatch(mapTables((name) => entriesByTable[name]?.map((entry) => entry[0])) as RecordBatch);
+  }
+
+  async function writeExclusively(getEntries: () => EntriesByTable | Promise<EntriesByTable>): Promise<void> {
+    await writeMutex.acquire();
+    try {
+      const entriesByTable = await getEntries();
+      await buckets.writeEntries(entriesByTable).catch(throwStorageError);
+      publishEntries(entriesByTable);
+    } finally {
+      writeMutex.release();
+    }
+  }
+
+  function keepUploadState(tableName: TableName, record: SyncedRecord): SyncedRecord | Photo {
+    const uploadState = tableName === "photos" && buckets.getEntry("photos", record.id)?.[0].uploadState;
+    return uploadState ? { ...record, uploadState } : record;
+  }
+
+  async function createEditEntries(tableName: TableName, transaction: Transaction): Promise<BucketEntry[]> {
+    const nowMs = getNowMs() + syncState.clockOffsetMs;
+    const creationTimestamp = createEditTimestamp(nowMs, undefined);
+    const entries: BucketEntry<SyncedRecord | Photo>[] = [];
+    for (const drafts of chunk<{ id: string }>(transaction.save?.[tableName] ?? [], VALIDATION_CHUNK_SIZE)) {
+      if (entries.length > 0) {
+        await yieldToEventLoop();
+      }
+      for (const draft of drafts) {
+        const stored = buckets.getEntry(tableName, draft.id)?.[0];
+        const updatedAt = stored ? createEditTimestamp(nowMs, stored) : creationTimestamp;
+        const record = recordSchemas[tableName].parse({ ...draft, updatedAt, deletedAt: undefined });
+        const isNewPhoto = tableName === "photos" && !stored;
+        entries.push([isNewPhoto ? { ...record, uploadState: "pending" } : keepUploadState(tableName, record), false]);
+      }
+    }
+    for (const id of transaction.delete?.[tableName] ?? []) {
+      const stored = buckets.getEntry(tableName, id)?.[0];
+      if (stored && !stored.deletedAt) {
+        const updatedAt = createEditTimestamp(nowMs, stored);
+        entries.push([{ ...stored, updatedAt, deletedAt: updatedAt }, false]);
+      }
+    }
+    return entries;
+  }
+
+  function createServerEntries(tableName: TableName, serverRecords: readonly SyncedRecord[]): BucketEntry[] {
+    return serverRecords
+      .filter((record) => {
+        const [stored, isSynced] = buckets.getEntry(tableName, record.id) ?? [];
+        return stored && !isSynced ? !isNewerVersion(stored, record) : isNewerVersion(record, stored);
+      })
+      .map((record) => [keepUploadState(tableName, record), true]);
+  }
+
+  publishEntries(mapTables(buckets.listEntries));
+
+  return {
+    records,
+    documents,
+    wasRepaired,
+    commit: (transaction) =>
+      writeExclusively(async () => {
+        const entriesByTable: EntriesByTable = {};
+        for (const name of TABLE_NAMES) {
+          entriesByTable[name] = await createEditEntries(name, transaction);
+        }
+        return entriesByTable;
+      }),
+    setUploadState: (photoId, uploadState) =>
+      writeExclusively(() => {
+        const [photo, isSynced = false] = buckets.getEntry("photos", photoId) ?? [];
+        const photos: BucketEntry<Photo>[] = photo ? [[{ ...photo, uploadState }, isSynced]] : [];
+        return { photos };
+      }),
+    countUnsynced: () => sumBy(TABLE_NAMES, (name) => unsyncedRecords[name].size),
+    *iterateUnsynced() {
+      for (const name of TABLE_NAMES) {
+        for (const record of unsyncedRecords[name].values()) {
+          yield [name, name === "photos" ? omit(record as Photo, ["uploadState"]) : record];
+        }
+      }
+    },
+    applyServerVersions: (batch) =>
+      writeExclusively(() => mapTables((name) => createServerEntries(name, batch[name] ?? []))),
+    getSyncState: () => syncState,
+    setSyncState,
+  };
+}
