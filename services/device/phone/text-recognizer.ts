@@ -1,0 +1,14 @@
+import TextRecognition from "@react-native-ml-kit/text-recognition";
+import { File } from "expo-file-system";
+import type { TextRecognizer } from "../text-recognizer";
+
+export const phoneTextRecognizer: TextRecognizer = {
+  async recognizeLines(jpegUri) {
+    // The iOS module raises a native exception, which JavaScript cannot catch, when the image does not load.
+    if (!jpegUri.startsWith("file://") || !new File(jpegUri).exists) {
+      throw new Error("jpegUri must be an existing file:// URI");
+    }
+    const { blocks } = await TextRecognition.recognize(jpegUri);
+    return blocks.flatMap((block) => block.lines.map((line) => line.text));
+  },
+};

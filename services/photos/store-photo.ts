@@ -1,0 +1,52 @@
+import type { Coordinates } from "@/domain/geo";
+import type { Draft, Photo } from "@/domain/records";
+import { UserFacingError } from "@/domain/user-facing-error";
+import { createId } from "@/services/create-id";
+import { throwStorageError } from "@/services/database/storage-error";
+import type { PhotoFiles } from "@/services/device/photo-files";
+import { getPhotoFileName, PHOTO_SIZES } from "./photo-file-name";
+import { resizeImage } from "./resize-image";
+
+const FULL_MAX_EDGE = 2048;
+const THUMBNAIL_MAX_EDGE = 320;
+
+export interface PhotoSource {
+  uri: string;
+  takenAtMs: number | null;
+  position?: Coordinates | null;
+  assetId?: string;
+}
+
+/** A photo whose files exist but that is not attached to a grave or a favor yet. */
+export type StoredPhoto = Omit<Draft<Photo>, "graveId" | "sortIndex" | "uploadState">;
+
+function throwUnreadablePhoto(cause: unknown): never {
+  throw new UserFacingError("This photo could not be read. Try another one.", { cause });
+}
+
+/** Writes the full-size and thumbnail files for `source`. */
+export async function storePhoto(files: PhotoFiles, accountKey: string, source: PhotoSource): Promise<StoredPhoto> {
+  const id = createId();
+  const full = await resizeImage(source.uri, FULL_MAX_EDGE).catch(throwUnreadablePhoto);
+  const thumbnail = await resizeImage(full.uri, THUMBNAIL_MAX_EDGE).catch(throwUnreadablePhoto);
+  await files.save(getPhotoFileName(accountKey, id, "thumbnail"), thumbnail.uri).catch(throwStorageError);
+  await files.save(getPhotoFileName(accountKey, id, "full"), full.uri).catch(throwStorageError);
+  return {
+    id,
+    width: full.width,
+    height: full.height,
+    takenAt: source.takenAtMs === null ? undefined : new Date(source.takenAtMs).toISOString(),
+    lat: source.position?.lat,
+    lng: source.position?.lng,
+    sourceAssetId: source.assetId,
+  };
+}
+
+export async function removePhotoFiles(
+  files: PhotoFiles,
+  accountKey: string,
+  photoIds: readonly string[],
+): Promise<void> {
+  const names = photoIds.flatMap((id) => PHOTO_SIZES.map((size) => getPhotoFileName(accountKey, id, size)));
+  await Promise.all(names.map((name) => files.remove(name)));
+}

@@ -1,0 +1,5 @@
+import { create } from "zustand";
+
+export type Basemap = "street" | "satellite";
+
+export const useMapPreferences = create<{ basemap: Basemap }>(() => ({ basemap: "street" }));
