@@ -1,0 +1,1 @@
+export { GravesScreen as default } from "@/components/grave/graves-screen";

@@ -1,0 +1,21 @@
+import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import { AppProviders } from "@/components/shell/app-providers";
+import { useAccountState } from "@/hooks/use-account";
+
+export default function RootLayout(): ReactElement {
+  const { status } = useAccountState();
+
+  useEffect(() => {
+    if (status !== "loading") {
+      hideSplashScreen();
+    }
+  }, [status]);
+
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppProviders>
+  );
+}

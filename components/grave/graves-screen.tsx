@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button, Chip, IconButton, PASS_THROUGH_STYLE, Screen, StatusView, TabHeader } from "@/components/ui";
+import { formatCount, formatInteger, joinDetails } from "@/domain/text";
+import { useDevices } from "@/hooks/use-app-services";
+import { useCemeteriesWithGraves } from "@/hooks/use-cemeteries";
+import { usePosition } from "@/hooks/use-position";
+import { useTable } from "@/hooks/use-records";
+import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
+import { GravesList } from "./graves-list";
+import { GravesMap } from "./graves-map";
+
+const HEADER_HEIGHT = 88;
+
+const openNewGrave = (): void => router.push("/grave/new");
+const openImport = (): void => router.push("/import");
+
+function EmptyGravesView(): ReactElement {
+  const tabBarInset = useTabBarInset();
+  return (
+    <>
+      <TabHeader title="Graves" />
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>
+        <StatusView
+          icon="pin"
+          title="No graves yet"
+          message="Record a grave where it stands, or start from headstone photos you already have."
+        >
+          <Button label="Add grave" icon="add" onPress={openNewGrave} />
+          <Button label="Import" icon="photos" variant="secondary" onPress={openImport} />
+        </StatusView>
+      </ScrollView>
+    </>
+  );
+}
+
+function GravesBrowser(): ReactElement {
+  const hasMap = useDevices().MapView !== null;
+  const [isMapShown, setIsMapShown] = useState(hasMap);
+  const { top } = useSafeAreaInsets();
+  const graveCount = useTable("graves").size;
+  const cemeteries = useCemeteriesWithGraves();
+  const position = usePosition();
+  const addButton = <IconButton icon="add" label="Add grave" variant="primary" size="large" onPress={openNewGrave} />;
+  const countText = `${formatInteger(graveCount)} in ${formatCount(cemeteries.length, "cemetery", "cemeteries")}`;
+
+  return (
+    <>
+      <View className={isMapShown ? "z-10 bg-map-ground/85" : undefined} style={PASS_THROUGH_STYLE}>
+        <TabHeader
+          title="Graves"
+          subtitle={joinDetails(countText, !hasMap && "The map is unavailable")}
+          actions={
+            <>
+              <Chip label="Import" icon="photos" onPress={openImport} />
+              {hasMap && (
+                <IconButton
+                  icon={isMapShown ? "list" : "map"}
+                  label={isMapShown ? "Show list" : "Show map"}
+                  className="border border-border"
+                  onPress={() => setIsMapShown(!isMapShown)}
+                />
+              )}
+            </>
+          }
+        />
+      </View>
+      {isMapShown ? (
+        <GravesMap cemeteries={cemeteries} position={position} topInset={top + HEADER_HEIGHT} addButton={addButton} />
+      ) : (
+        <GravesList origin={position.fix} addButton={addButton} />
+      )}
+    </>
+  );
+}
+
+export function GravesScreen(): ReactElement {
+  const hasGraves = useTable("graves").size > 0;
+  return <Screen>{hasGraves ? <GravesBrowser /> : <EmptyGravesView />}</Screen>;
+}

@@ -1,0 +1,47 @@
+import { useRef, useState } from "react";
+import { UserFacingError } from "@/domain/user-facing-error";
+import { showDialog } from "@/store/dialog-store";
+import { useDevices } from "./use-app-services";
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof UserFacingError ? error.message : "Something went wrong. Please try again.";
+}
+
+/** Returns a function that shows `error` in a dialog, and reports it when it is unexpected. */
+export function useErrorDialog(): (error: unknown) => void {
+  const { crashReporter } = useDevices();
+  return (error) => {
+    if (!(error instanceof UserFacingError)) {
+      crashReporter?.reportError(error);
+    }
+    void showDialog({ title: "That did not work", message: getErrorMessage(error), choices: [], cancelLabel: "OK" });
+  };
+}
+
+interface AsyncAction {
+  runAction: () => void;
+  isPending: boolean;
+}
+
+/** While a promise returned by `action` is pending, further calls are ignored. A rejection opens the error dialog. */
+export function useAsyncAction(action: (() => unknown) | undefined): AsyncAction {
+  const showError = useErrorDialog();
+  const [isPending, setIsPending] = useState(false);
+  // State updates too late to block a second press in the same frame.
+  const isPendingRef = useRef(false);
+
+  function updatePending(value: boolean): void {
+    isPendingRef.current = value;
+    setIsPending(value);
+  }
+
+  function runAction(): void {
+    const result = isPendingRef.current ? undefined : action?.();
+    if (result instanceof Promise) {
+      updatePending(true);
+      void result.catch(showError).finally(() => updatePending(false));
+    }
+  }
+
+  return { runAction, isPending };
+}

@@ -1,0 +1,38 @@
+import "@expo/metro-runtime";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { openSettings } from "expo-linking";
+import { readBuildSettings } from "@/services/device/phone/build-settings";
+import { phoneCamera } from "@/services/device/phone/camera";
+import { phoneCompass } from "@/services/device/phone/compass";
+import { phoneCrashReporter } from "@/services/device/phone/crash-reporter";
+import { PhoneDatePicker } from "@/services/device/phone/date-picker";
+import { createPhoneGoogleSignIn } from "@/services/device/phone/google-sign-in";
+import { phoneLocation } from "@/services/device/phone/location";
+import { createPhoneMapDevices } from "@/services/device/phone/map-devices";
+import { createPhoneNetwork } from "@/services/device/phone/network";
+import { phonePhotoFiles } from "@/services/device/phone/photo-files";
+import { phonePhotoLibrary } from "@/services/device/phone/photo-library";
+import { phoneSecureStorage } from "@/services/device/phone/secure-storage";
+import { phoneSharing } from "@/services/device/phone/sharing";
+import { phoneTextRecognizer } from "@/services/device/phone/text-recognizer";
+import { mount } from "./mount";
+
+const settings = readBuildSettings();
+
+mount({
+  storage: AsyncStorage,
+  secureStorage: phoneSecureStorage,
+  network: createPhoneNetwork(settings.apiUrl),
+  location: phoneLocation,
+  compass: phoneCompass,
+  ...createPhoneMapDevices(settings.mapboxToken),
+  camera: phoneCamera,
+  photoLibrary: phonePhotoLibrary,
+  photoFiles: phonePhotoFiles,
+  textRecognizer: phoneTextRecognizer,
+  DatePicker: PhoneDatePicker,
+  sharing: phoneSharing,
+  googleSignIn: settings.googleClientIds ? createPhoneGoogleSignIn(settings.googleClientIds) : null,
+  crashReporter: settings.hasCrashlytics ? phoneCrashReporter : null,
+  openSettings,
+});
