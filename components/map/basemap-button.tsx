@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui";
+import { useDevices } from "@/hooks/use-app-services";
 import { useIsOnline } from "@/hooks/use-app-status";
 import { useMapPreferences } from "@/store/map-preferences";
 import { showSnackbar } from "@/store/snackbar-store";
 
-export function BasemapButton(): ReactElement {
+export function BasemapButton(): ReactElement | null {
+  const { MapView } = useDevices();
   const isSatellite = useMapPreferences((preferences) => preferences.basemap === "satellite");
   const isOnline = useIsOnline();
 
@@ -16,6 +18,9 @@ export function BasemapButton(): ReactElement {
     }
   }
 
+  if (!MapView) {
+    return null;
+  }
   return (
     <IconButton
       icon={isSatellite ? "map" : "layers"}

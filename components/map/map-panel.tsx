@@ -1,10 +1,10 @@
 import { throttle } from "es-toolkit";
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { type LayoutRectangle, View } from "react-native";
 import { AppText, Icon } from "@/components/ui";
 import type { Coordinates, PositionFix } from "@/domain/geo";
 import { createCircles, createGrid } from "@/domain/map/shapes";
-import { fitCamera, type MapCamera, type Viewport } from "@/domain/map/viewport";
+import { fitCamera, type Viewport } from "@/domain/map/viewport";
 import { useDevices } from "@/hooks/use-app-services";
 import { useIsOnline } from "@/hooks/use-app-status";
 import { useColorToken } from "@/hooks/use-color-token";
@@ -18,7 +18,7 @@ const CAMERA_UPDATE_INTERVAL_MS = 200;
 
 export interface MapPanelHandle extends MapHandle {
   fitPositions(positions: readonly Coordinates[], maxZoom?: number): void;
-  getCamera(): MapCamera;
+  getViewport(): Viewport;
 }
 
 interface MapContentProps {
@@ -35,6 +35,8 @@ interface MapContentProps {
   getMarkers?: (viewport: Viewport) => readonly MapMarker[];
   draggableMarker?: DraggableMarker;
   onPress?: (position: Coordinates) => void;
+  /** Also called for the initial camera. */
+  onCenterChange?: (center: Coordinates) => void;
 }
 
 const USER_DOT = (
@@ -48,6 +50,7 @@ function MapContent({
   topInset = 0,
   bottomInset = 0,
   userFix,
+  onCenterChange,
   ...props
 }: MapContentProps & { MapView: MapViewComponent; layout: LayoutRectangle }): ReactElement {
   const frame = { width, height, topInset, bottomInset };
@@ -59,11 +62,13 @@ function MapContent({
   const [setCameraThrottled] = useState(() => throttle(setCamera, CAMERA_UPDATE_INTERVAL_MS));
   const viewport = { ...camera, width, height };
 
+  useEffect(() => onCenterChange?.(camera.center), [camera.center, onCenterChange]);
+
   useImperativeHandle(ref, () => ({
     moveCamera: (nextCamera) => mapRef.current?.moveCamera(nextCamera),
     fitPositions: (positions, maxZoom) =>
       mapRef.current?.moveCamera(fitCamera(positions, frame, maxZoom ?? DEFAULT_FIT_ZOOM)),
-    getCamera: () => camera,
+    getViewport: () => viewport,
   }));
 
   const gridColor = useColorToken("success");

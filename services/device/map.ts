@@ -25,7 +25,7 @@ export interface MapMarker {
 }
 
 export interface DraggableMarker extends Pick<MapMarker, "position" | "element"> {
-  onDragStart: () => void;
+  onDragStart?: () => void;
   onDragEnd: (position: Coordinates) => void;
 }
 

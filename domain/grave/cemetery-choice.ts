@@ -1,0 +1,46 @@
+import { type Coordinates, findNearest, getDistanceM } from "../geo";
+import { type Cemetery, DEFAULT_CEMETERY_RADIUS_M, type Draft, MAX_CEMETERY_RADIUS_M, sanitizeText } from "../records";
+import { foldText } from "../text";
+
+const SUGGESTION_DISTANCE_M = 1000;
+export const UNNAMED_CEMETERY = "Unnamed cemetery";
+
+export type CemeterySuggestion = Pick<Cemetery, "name" | "lat" | "lng" | "radiusM">;
+
+/** Prefers a cemetery whose circle contains `position` to one whose center is merely within 1 km. */
+export function findNearbyCemetery<T extends CemeterySuggestion>(
+  cemeteries: readonly T[],
+  position: Coordinates,
+): T | undefined {
+  const containing = cemeteries.filter((cemetery) => getDistanceM(cemetery, position) <= cemetery.radiusM);
+  return findNearest(containing, position, Infinity) ?? findNearest(cemeteries, position, SUGGESTION_DISTANCE_M);
+}
+
+function getNameKey(name: string): string {
+  return foldText(name).replace(/[\s.,-]/g, "");
+}
+
+export interface CemeteryChoice {
+  pin: Coordinates;
+  cemeteryName: string | null;
+  /** The suggestion that the user saw. A new cemetery of the same name copies its center and radius. */
+  suggestion?: CemeterySuggestion | null;
+}
+
+/** Returns the member of `cemeteries` that the choice refers to, or a new cemetery. */
+export function resolveCemetery(
+  { pin, cemeteryName, suggestion }: CemeteryChoice,
+  cemeteries: readonly Draft<Cemetery>[],
+  newId: () => string,
+): Draft<Cemetery> {
+  const name = sanitizeText(cemeteryName ?? suggestion?.name ?? "") || UNNAMED_CEMETERY;
+  const hasName = (cemetery: CemeterySuggestion): boolean => getNameKey(cemetery.name) === getNameKey(name);
+  // Neighboring towns often have cemeteries of the same name, so a name matches only nearby.
+  const existing = findNearest(cemeteries.filter(hasName), pin, MAX_CEMETERY_RADIUS_M);
+  if (existing) {
+    return existing;
+  }
+  const { lat, lng, radiusM } =
+    suggestion && hasName(suggestion) ? suggestion : { ...pin, radiusM: DEFAULT_CEMETERY_RADIUS_M };
+  return { id: newId(), name, lat, lng, radiusM, isPublic: false };
+}
