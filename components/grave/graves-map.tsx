@@ -123,9 +123,11 @@ export function GravesMap({
         ]}
         onPress={clearSelection}
       />
+      <View className="absolute right-4" style={{ top: topInset + 12 }}>
+        <BasemapButton />
+      </View>
       <View className="absolute inset-x-4" style={[PASS_THROUGH_STYLE, { bottom: tabBarInset }]}>
-        <View className="items-center gap-2 self-end">
-          <BasemapButton />
+        <View className="flex-row items-center gap-2 self-end">
           <IconButton icon="fit" label="Show all graves" onPress={() => mapRef.current?.fitPositions(graves.list())} />
           <IconButton icon="locate" label="Show my position" onPress={showUserPosition} />
           {addButton}

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, Chip, IconButton, PASS_THROUGH_STYLE, Screen, StatusView, TabHeader } from "@/components/ui";
+import { Button, Chip, IconButton, Screen, StatusView, TabHeader } from "@/components/ui";
 import { formatCount, formatInteger, joinDetails } from "@/domain/text";
 import { useDevices } from "@/hooks/use-app-services";
 import { useCemeteriesWithGraves } from "@/hooks/use-cemeteries";
@@ -11,8 +10,6 @@ import { useTable } from "@/hooks/use-records";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { GravesList } from "./graves-list";
 import { GravesMap } from "./graves-map";
-
-const HEADER_HEIGHT = 88;
 
 const openNewGrave = (): void => router.push("/grave/new");
 const openImport = (): void => router.push("/import");
@@ -39,7 +36,7 @@ function EmptyGravesView(): ReactElement {
 function GravesBrowser(): ReactElement {
   const hasMap = useDevices().MapView !== null;
   const [isMapShown, setIsMapShown] = useState(hasMap);
-  const { top } = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const graveCount = useTable("graves").size;
   const cemeteries = useCemeteriesWithGraves();
   const position = usePosition();
@@ -48,7 +45,10 @@ function GravesBrowser(): ReactElement {
 
   return (
     <>
-      <View className={isMapShown ? "z-10 bg-map-ground/85" : undefined} style={PASS_THROUGH_STYLE}>
+      <View
+        className={isMapShown ? "z-10 bg-map-ground/85" : undefined}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height || headerHeight)}
+      >
         <TabHeader
           title="Graves"
           subtitle={joinDetails(countText, !hasMap && "The map is unavailable")}
@@ -68,7 +68,7 @@ function GravesBrowser(): ReactElement {
         />
       </View>
       {isMapShown ? (
-        <GravesMap cemeteries={cemeteries} position={position} topInset={top + HEADER_HEIGHT} addButton={addButton} />
+        <GravesMap cemeteries={cemeteries} position={position} topInset={headerHeight} addButton={addButton} />
       ) : (
         <GravesList origin={position.fix} addButton={addButton} />
       )}

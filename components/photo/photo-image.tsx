@@ -34,11 +34,16 @@ export function PhotoImage({
   return (
     <View
       aria-hidden
-      className={mergeClassNames("pointer-events-none items-center justify-center overflow-hidden bg-fill", className)}
+      className={mergeClassNames(
+        "pointer-events-none items-center justify-center overflow-hidden",
+        contentFit === "cover" && "bg-fill",
+        className,
+      )}
     >
       {uri ? (
         <Image
           source={{ uri }}
+          accessibilityLabel=""
           recyclingKey={photoId}
           contentFit={contentFit}
           cachePolicy="memory"

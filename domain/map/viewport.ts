@@ -26,7 +26,7 @@ export const MAX_ZOOM = 22;
 const WORLD_CAMERA: MapCamera = { center: { lat: 35, lng: -20 }, zoom: 1 };
 const TILE_SIZE = 512;
 const MAX_MERCATOR_LATITUDE = 85;
-const FIT_PADDING = 44;
+const FIT_PADDING = 48;
 
 /** Web Mercator northing, scaled to the same unit as degrees of longitude. */
 function projectLatitude(lat: number): number {
@@ -99,4 +99,9 @@ export function getScaleDistanceM(camera: MapCamera): number {
 export function isInViewport({ lat, lng }: Coordinates, viewport: Viewport): boolean {
   const [west, south, east, north] = getBoundingBox(viewport, 1);
   return lat >= south && lat <= north && Math.abs(wrapDegrees(lng - viewport.center.lng)) <= (east - west) / 2;
+}
+
+/** Returns the zoom at which `radiusM` around `center` is drawn `radiusPoints` long. */
+export function getZoomForRadius(center: Coordinates, radiusM: number, radiusPoints: number): number {
+  return Math.log2((getMetersPerPoint({ center, zoom: 0 }) * radiusPoints) / radiusM);
 }

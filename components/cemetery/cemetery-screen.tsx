@@ -1,0 +1,78 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useFormState, useWatch } from "react-hook-form";
+import { z } from "zod";
+import { PinEditor } from "@/components/grave/pin-editor";
+import { Button, Card, FormTextField, MissingRecordScreen, ScrollScreen, Section, SwitchRow } from "@/components/ui";
+import { getZoomForRadius } from "@/domain/map/viewport";
+import { type Cemetery, cemeterySchema, coordinatesSchema } from "@/domain/records";
+import { useCemeteryShape } from "@/hooks/use-cemetery-shape";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useDatabase, useTable } from "@/hooks/use-records";
+import { navigateBack } from "@/utils/navigation";
+
+const INITIAL_RADIUS_POINTS = 90;
+
+/** Accepts a unit and digit grouping, as in "1,200 m". */
+const radiusTextSchema = z
+  .string()
+  .transform((text) => Number(text.replace(/\s|m\s*$|[.,](?=\d{3}\D*$)/gi, "")))
+  .pipe(cemeterySchema.shape.radiusM);
+
+const formSchema = cemeterySchema
+  .pick({ name: true, isPublic: true })
+  .extend({ center: coordinatesSchema, radiusM: radiusTextSchema });
+
+function CemeteryForm({ cemetery }: { cemetery: Cemetery }): ReactElement {
+  const { id, name, lat, lng } = cemetery;
+  const database = useDatabase();
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name, isPublic: cemetery.isPublic, center: { lat, lng }, radiusM: String(cemetery.radiusM) },
+  });
+  const [center, radiusText, isPublic] = useWatch({ control, name: ["center", "radiusM", "isPublic"] });
+  const disableGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const circle = useCemeteryShape([
+    { ...center, radiusM: radiusTextSchema.safeParse(radiusText).data ?? cemetery.radiusM },
+  ]);
+
+  const saveCemetery = handleSubmit(async (values) => {
+    await database.commit({ save: { cemeteries: [{ id, ...values, ...values.center }] } });
+    disableGuard();
+    navigateBack();
+  });
+
+  return (
+    <ScrollScreen title="Edit cemetery" footer={<Button label="Save cemetery" onPress={saveCemetery} />}>
+      <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <Section title="Centre">
+        <PinEditor
+          position={center}
+          initialMaxZoom={getZoomForRadius(center, cemetery.radiusM, INITIAL_RADIUS_POINTS)}
+          shapes={[circle]}
+          onChange={(position) => setValue("center", position, { shouldDirty: true })}
+        />
+      </Section>
+      <FormTextField
+        control={control}
+        name="radiusM"
+        label="Radius in metres"
+        hint="From the centre to the furthest edge."
+        inputMode="numeric"
+      />
+      <Card>
+        <SwitchRow
+          title="Public cemetery"
+          subtitle="Suggests its name and rough position to others who record a grave here. Your graves stay private."
+          value={isPublic}
+          onChange={(value) => setValue("isPublic", value, { shouldDirty: true })}
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+export function CemeteryScreen({ cemeteryId }: { cemeteryId: string }): ReactElement {
+  const cemetery = useTable("cemeteries").get(cemeteryId);
+  return cemetery ? <CemeteryForm cemetery={cemetery} /> : <MissingRecordScreen recordName="cemetery" />;
+}
