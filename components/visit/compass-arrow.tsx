@@ -1,0 +1,31 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { type ReactElement, useEffect } from "react";
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useColorToken } from "@/hooks/use-color-token";
+import { useVisitStore } from "@/store/visit-store";
+
+/** Eases out only, so a turn that interrupts another does not restart from rest. */
+const TURN_ANIMATION = { duration: 300, easing: Easing.out(Easing.quad) };
+
+/** Follows the visit store through a shared value, so a new heading renders nothing. */
+export function CompassArrow({ size }: { size: number }): ReactElement {
+  const color = useColorToken("accent");
+  const rotationDegrees = useSharedValue(useVisitStore.getState().arrowDegrees ?? 0);
+  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotationDegrees.get()}deg` }] }));
+
+  useEffect(() => {
+    rotationDegrees.set(useVisitStore.getState().arrowDegrees ?? 0);
+    return useVisitStore.subscribe(({ arrowDegrees }, previous) => {
+      if (arrowDegrees !== null && arrowDegrees !== previous.arrowDegrees) {
+        rotationDegrees.set(withTiming(arrowDegrees, TURN_ANIMATION));
+      }
+    });
+  }, [rotationDegrees]);
+
+  return (
+    <Animated.View role="img" aria-label="Arrow to the grave" style={rotationStyle}>
+      {/* One glyph on every platform, because the rotation requires a tip that points straight up. */}
+      <MaterialIcons aria-hidden name="navigation" size={size} color={color} />
+    </Animated.View>
+  );
+}

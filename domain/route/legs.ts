@@ -1,0 +1,21 @@
+import { sum } from "es-toolkit";
+import { type Coordinates, getDistanceM } from "../geo";
+
+/** Element `i` is the distance from position `i - 1` to position `i`. The first element is 0. */
+export function getLegDistancesM(positions: readonly Coordinates[]): number[] {
+  return positions.map((position, index) => (index === 0 ? 0 : getDistanceM(positions[index - 1], position)));
+}
+
+export function getRouteLengthM(positions: readonly Coordinates[]): number {
+  return sum(getLegDistancesM(positions));
+}
+
+/** Inserts `stop` where it adds the least distance. The first stop stays first, and the others keep their order. */
+export function insertStop<T extends Coordinates>(stops: readonly T[], stop: T): T[] {
+  const detoursM = stops.map((previous, index) => {
+    const next = stops.at(index + 1);
+    return getDistanceM(previous, stop) + (next ? getDistanceM(stop, next) - getDistanceM(previous, next) : 0);
+  });
+  const insertionIndex = detoursM.indexOf(Math.min(...detoursM)) + 1;
+  return [...stops.slice(0, insertionIndex), stop, ...stops.slice(insertionIndex)];
+}

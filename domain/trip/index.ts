@@ -1,0 +1,4 @@
+export * from "./dates";
+export * from "./planning";
+export * from "./stops";
+export * from "./visits";
