@@ -9,6 +9,16 @@ export function formatPersonName({ givenName, familyName }: PersonName): string 
   return `${givenName} ${familyName}`.trim() || "Name unknown";
 }
 
+/** Returns the given name, or the full name when there is none. */
+export function formatShortName(person: PersonName): string {
+  return person.givenName || formatPersonName(person);
+}
+
+/** Returns "born Ortega", or `null` when the family name has not changed. */
+export function formatBirthName({ familyName, birthName }: Pick<Person, "familyName" | "birthName">): string | null {
+  return birthName && birthName !== familyName ? `born ${birthName}` : null;
+}
+
 export function getInitials({ givenName, familyName }: PersonName): string {
   const initials = [givenName, familyName].map((name) => name.match(/\p{L}\p{M}*/u)?.[0] ?? "");
   return initials.join("").toUpperCase() || "?";

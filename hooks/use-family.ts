@@ -1,12 +1,9 @@
-import { useMemo } from "react";
-import { createFamily, type Family } from "@/domain/family";
-import { useTable } from "./use-records";
+import { useStore } from "zustand";
+import type { Family } from "@/domain/family";
+import { selectFamily } from "@/store/family-selectors";
+import { useDatabase } from "./use-records";
 
+/** The result changes identity after each write to people or relations. */
 export function useFamily(): Family {
-  const people = useTable("people");
-  const relations = useTable("relations");
-  return useMemo(
-    () => createFamily({ getPerson: (id) => people.get(id), listRelations: (id) => relations.listReferencing(id) }),
-    [people, relations],
-  );
+  return useStore(useDatabase().records, selectFamily);
 }

@@ -1,4 +1,5 @@
 export * from "./calendar";
+export * from "./compare";
 export * from "./format";
 export * from "./life-date";
 export * from "./parse";

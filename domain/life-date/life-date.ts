@@ -15,3 +15,12 @@ export function getBirthDate(person: LifeDateFields): LifeDate | undefined {
 export function getDeathDate(person: LifeDateFields): LifeDate | undefined {
   return person.deathDate ? { date: person.deathDate, qualifier: person.deathQualifier } : undefined;
 }
+
+export function createLifeDateFields(birth: LifeDate | undefined, death: LifeDate | undefined): LifeDateFields {
+  return {
+    birthDate: birth?.date,
+    birthQualifier: birth?.qualifier,
+    deathDate: death?.date,
+    deathQualifier: death?.qualifier,
+  };
+}

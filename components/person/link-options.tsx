@@ -1,0 +1,53 @@
+import { groupBy } from "es-toolkit";
+import type { ReactElement } from "react";
+import { RowGroup, Section, SegmentedControl } from "@/components/ui";
+import type { LinkOffer } from "@/domain/family";
+import type { NewRelativeState } from "@/hooks/use-new-relative";
+import { PersonRow } from "./person-row";
+
+const NATURE_OPTIONS = [
+  { label: "Birth", value: undefined },
+  { label: "Adoptive", value: "adoptive" },
+  { label: "Step", value: "step" },
+  { label: "Foster", value: "foster" },
+] as const;
+
+const OFFER_TITLES: Record<LinkOffer["type"], string> = {
+  otherParent: "Other parent",
+  sharedChild: "Also a parent of",
+  sharedParent: "Parents they share",
+  spouse: "Married to",
+};
+
+/** The nature of a new relative's link, and the further links that are offered with it. */
+export function LinkOptions({ state }: { state: NewRelativeState }): ReactElement {
+  const offersByTitle = groupBy(state.offers, (offer) => OFFER_TITLES[offer.type]);
+  return (
+    <>
+      {Object.entries(offersByTitle).map(([title, offers]) => (
+        <Section key={title} title={title}>
+          <RowGroup>
+            {offers.map((offer) => (
+              <PersonRow
+                key={offer.thirdPerson.id}
+                person={offer.thirdPerson}
+                isChecked={state.acceptedOffers.includes(offer)}
+                onPress={() => state.toggleOffer(offer)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+      {state.hasNature && (
+        <Section title="Relationship">
+          <SegmentedControl
+            label="Relationship"
+            options={NATURE_OPTIONS}
+            value={state.nature}
+            onChange={state.setNature}
+          />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./people-index";
+export * from "./split-words";

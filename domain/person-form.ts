@@ -1,0 +1,91 @@
+import { z } from "zod";
+import {
+  createLifeDateFields,
+  formatLifeDate,
+  getBirthDate,
+  getDeathDate,
+  isCertainlyBefore,
+  type LifeDate,
+  type LifeDateFields,
+  parseLifeDate,
+} from "./life-date";
+import { type Draft, type Person, personSchema } from "./records";
+
+export type PersonFields = Omit<Draft<Person>, "id" | "graveId" | "burialLat" | "burialLng">;
+
+export interface PersonFormValues extends Omit<PersonFields, keyof LifeDateFields | "sex"> {
+  sex: NonNullable<Person["sex"]> | "unknown";
+  /** Dates as they were typed. */
+  birth: string;
+  death: string;
+}
+
+function createDateSchema(today: string): z.ZodType<LifeDate | undefined, string> {
+  return z.string().transform((text, context) => {
+    const result = parseLifeDate(text);
+    switch (result.status) {
+      case "empty":
+        return undefined;
+      case "invalid":
+        context.addIssue(result.message);
+        return z.NEVER;
+      case "ambiguous":
+        context.addIssue("Choose which date you mean.");
+        return z.NEVER;
+      case "valid":
+        if (result.value.date > today) {
+          context.addIssue("This date is in the future.");
+        }
+        return result.value;
+    }
+  });
+}
+
+/** `today` is YYYY-MM-DD in the user's time zone. */
+export function createPersonFormSchema(today: string): z.ZodType<PersonFields, PersonFormValues> {
+  return personSchema
+    .pick({
+      givenName: true,
+      familyName: true,
+      birthName: true,
+      birthPlace: true,
+      deathPlace: true,
+      burialPlace: true,
+      notes: true,
+    })
+    .extend({
+      sex: z.enum(["female", "male", "unknown"]),
+      birth: createDateSchema(today),
+      death: createDateSchema(today),
+    })
+    .refine(({ givenName, familyName }) => givenName !== "" || familyName !== "", {
+      path: ["givenName"],
+      message: "Enter a given name or a family name.",
+    })
+    .refine(({ birth, death }) => !birth || !death || !isCertainlyBefore(death, birth), {
+      path: ["death"],
+      message: "The date of death is before the date of birth.",
+    })
+    .transform(({ sex, birth, death, ...fields }) => ({
+      ...fields,
+      ...createLifeDateFields(birth, death),
+      sex: sex === "unknown" ? undefined : sex,
+    }));
+}
+
+export function getPersonFormValues(person: Partial<Draft<Person>>): PersonFormValues {
+  const birth = getBirthDate(person);
+  const death = getDeathDate(person);
+  return {
+    givenName: person.givenName ?? "",
+    familyName: person.familyName ?? "",
+    birthName: person.birthName ?? "",
+    sex: person.sex ?? "unknown",
+    birth: birth ? formatLifeDate(birth) : "",
+    birthPlace: person.birthPlace ?? "",
+    death: death ? formatLifeDate(death) : "",
+    deathPlace: person.deathPlace ?? "",
+    burialPlace: person.burialPlace ?? "",
+    notes: person.notes ?? "",
+  };
+}
