@@ -1,0 +1,92 @@
+import { assertWithinLimit, MAX_RECORD_LINES } from "../limits";
+import type { GedcomNode } from "./node";
+
+/** Captures level, xref, tag and value. A malformed line has only a value. Skips indentation and blank lines. */
+const LINE_PATTERN = /\s*(?:(\d\d?)[ \t]+(?:(@[^@\r\n]+@)[ \t]+)?([A-Z][A-Z\d_]+|_\S+)(?:[ \t]|(?!\S)))?([^\r\n]*)/y;
+const FREE_TEXT_TAGS = new Set(["NOTE", "SNOTE", "TEXT", "PAGE", "PUBL", "TITL", "AUTH"]);
+
+interface RecordParserHandlers {
+  onRecord(record: GedcomNode): void;
+  onMalformedLine(): void;
+}
+
+interface RecordParser {
+  /** `text` may end in the middle of a line. */
+  write(text: string): void;
+  end(): void;
+}
+
+/** A streaming parser that holds one level-0 record at a time. */
+export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHandlers): RecordParser {
+  /** The latest node of each level. Entries past `openLevel` are stale. An empty record precedes the first line. */
+  const openNodes: GedcomNode[] = [{ tag: "", xref: undefined, value: "", children: [] }];
+  let openLevel = 0;
+  let recordLineCount = 0;
+  let incompleteLine = "";
+
+  function addMalformedLine(line: string): void {
+    const node = openNodes[openLevel];
+    // MyHeritage and Family Tree Maker write the line breaks of a note without `CONT`.
+    if (FREE_TEXT_TAGS.has(node.tag)) {
+      node.value += `\n${line}`;
+    } else if (node.tag !== "TRLR") {
+      onMalformedLine();
+    }
+  }
+
+  function startRecord(record: GedcomNode): void {
+    onRecord(openNodes[0]);
+    openNodes[0] = record;
+    openLevel = 0;
+    recordLineCount = 0;
+  }
+
+  function parseLines(text: string): void {
+    const linePattern = new RegExp(LINE_PATTERN);
+    for (let match = linePattern.exec(text); match?.[0]; match = linePattern.exec(text)) {
+      // Index access is several times faster than destructuring without a JIT.
+      const tag = match[3];
+      const value = match[4];
+      if (tag === undefined) {
+        if (value !== "") {
+          addMalformedLine(value);
+        }
+        continue;
+      }
+      const level = +match[1];
+      if (level === 0) {
+        startRecord({ tag, xref: match[2], value, children: [] });
+        continue;
+      }
+      const parentLevel = level > openLevel ? openLevel : level - 1;
+      const parent = openNodes[parentLevel];
+      if (tag === "CONC") {
+        parent.value += value;
+      } else if (tag === "CONT") {
+        parent.value += `\n${value}`;
+      } else {
+        const node = { tag, xref: match[2], value, children: [] };
+        parent.children.push(node);
+        openLevel = parentLevel + 1;
+        openNodes[openLevel] = node;
+        recordLineCount++;
+      }
+    }
+    assertWithinLimit(recordLineCount, MAX_RECORD_LINES, "lines in one record");
+  }
+
+  return {
+    write(text) {
+      const completeLength = text.lastIndexOf("\n") + 1 || text.lastIndexOf("\r") + 1;
+      if (completeLength > 0) {
+        parseLines(incompleteLine + text.slice(0, completeLength));
+        incompleteLine = "";
+      }
+      incompleteLine += text.slice(completeLength);
+    },
+    end() {
+      parseLines(incompleteLine);
+      onRecord(openNodes[0]);
+    },
+  };
+}
