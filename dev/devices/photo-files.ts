@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
-import type { PhotoFiles } from "@/services/device/photo-files";
+import type { PhotoFiles, TemporaryJpeg } from "@/services/device/photo-files";
 import { browserNetwork } from "./network";
 import { assertStorageHasSpace } from "./storage";
 
@@ -11,7 +11,23 @@ async function writeBlob(name: string, blob: Blob): Promise<void> {
   await set(name, blob, objectStore);
 }
 
+/** expo-image-manipulator is not used, because its web version retains a full-size PNG of every image that it renders. */
+async function createTemporaryJpeg(sourceUri: string, maxEdge: number): Promise<TemporaryJpeg> {
+  const bitmap = await createImageBitmap(await (await fetch(sourceUri)).blob());
+  const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
+  const [width, height] = [bitmap.width, bitmap.height].map((edge) => Math.max(1, Math.round(edge * scale)));
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext("2d", { willReadFrequently: true }) as OffscreenCanvasRenderingContext2D;
+  context.imageSmoothingQuality = "medium";
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.82 });
+  return { uri: URL.createObjectURL(blob), width, height };
+}
+
 export const browserPhotoFiles: PhotoFiles = {
+  createTemporaryJpeg,
+  removeTemporaryFile: async (temporaryUri) => URL.revokeObjectURL(temporaryUri),
   async save(name, temporaryUri) {
     await writeBlob(name, await (await fetch(temporaryUri)).blob());
     URL.revokeObjectURL(temporaryUri);

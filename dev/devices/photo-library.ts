@@ -44,6 +44,8 @@ export const browserPhotoLibrary: PhotoLibrary = {
   async editLimitedSelection() {
     useSimulator.setState({ libraryPermission: "all" });
   },
+  watchAssets: (onChange) =>
+    useSimulator.subscribe((state, previous) => state.libraryPermission !== previous.libraryPermission && onChange()),
   async listAssets(pageSize, cursor) {
     const allPhotos = orderBy(await values<LibraryPhoto>(objectStore), [(photo) => photo.takenAtMs ?? 0], ["desc"]);
     const isLimited = useSimulator.getState().libraryPermission === "limited";

@@ -1,5 +1,6 @@
 export { hasOtherText, subtractPeople } from "./identity";
 export * from "./merge-inscriptions";
-export * from "./read-inscription";
-export * from "./recorded-people";
 export { splitName } from "./name-words";
+export * from "./read-inscription";
+export { orderLinesForReading } from "./reading-order";
+export * from "./recorded-people";

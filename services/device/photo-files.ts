@@ -4,8 +4,17 @@ export interface FileRequest {
   signal: AbortSignal;
 }
 
+export interface TemporaryJpeg {
+  uri: string;
+  width: number;
+  height: number;
+}
+
 /** Persistent JPEG files. Callers store names, never URIs, because the iOS container path changes between installs. */
 export interface PhotoFiles {
+  /** Writes an upright copy without EXIF whose longer edge is at most `maxEdge`. The caller saves or removes it. */
+  createTemporaryJpeg(sourceUri: string, maxEdge: number): Promise<TemporaryJpeg>;
+  removeTemporaryFile(temporaryUri: string): Promise<void>;
   /** Moves the temporary file at `temporaryUri`. */
   save(name: string, temporaryUri: string): Promise<void>;
   /** Atomic: an interrupted write leaves no partial file under `name`. */

@@ -12,8 +12,10 @@ export interface LibraryAsset {
 export interface PhotoLibrary {
   getPermission(): Promise<LibraryPermission>;
   requestPermission(): Promise<LibraryPermission>;
-  /** Opens the system dialog that changes which photos a limited permission covers. */
+  /** Opens the system dialog that changes which photos a limited permission covers. It may resolve while the dialog is open. */
   editLimitedSelection(): Promise<void>;
+  /** Calls `onChange` when photos become available or unavailable. Returns a function that unsubscribes. */
+  watchAssets(onChange: () => void): () => void;
   /** Newest first. */
   listAssets(pageSize: number, cursor?: string): Promise<{ assets: LibraryAsset[]; nextCursor?: string }>;
   getPosition(assetId: string): Promise<Coordinates | null>;

@@ -1,4 +1,4 @@
 export interface TextRecognizer {
-  /** `jpegUri` must be an existing local JPEG file. Returns the lines from top to bottom. */
+  /** `jpegUri` must be an existing local JPEG file. Returns the lines in reading order. */
   recognizeLines(jpegUri: string): Promise<string[]>;
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { resizeImage } from "@/services/photos/resize-image";
 import type { PhotoFiles } from "../photo-files";
 
 /** Under the document directory, because the system may purge the cache. */
@@ -12,7 +13,16 @@ function getFile(name: string): File {
   return new File(ensurePhotoDirectory(), name);
 }
 
+/** `File.delete` throws for a missing file. */
+function deleteIfPresent(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 export const phonePhotoFiles: PhotoFiles = {
+  createTemporaryJpeg: resizeImage,
+  removeTemporaryFile: async (temporaryUri) => deleteIfPresent(new File(temporaryUri)),
   save: async (name, temporaryUri) => new File(temporaryUri).move(getFile(name), { overwrite: true }),
   async writeBytes(name, bytes) {
     const temporaryFile = new File(Paths.cache, name);
@@ -27,12 +37,7 @@ export const phonePhotoFiles: PhotoFiles = {
     ensurePhotoDirectory()
       .list()
       .map((entry) => entry.name),
-  async remove(name) {
-    const file = getFile(name);
-    if (file.exists) {
-      file.delete();
-    }
-  },
+  remove: async (name) => deleteIfPresent(getFile(name)),
   upload: async (name, { url, headers, signal }) =>
     // A background session waits for connectivity instead of failing, which would stall the upload queue.
     getFile(name).upload(url, { httpMethod: "PUT", headers, signal, sessionType: "foreground" }),

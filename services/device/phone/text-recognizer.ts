@@ -1,5 +1,6 @@
 import TextRecognition from "@react-native-ml-kit/text-recognition";
 import { File } from "expo-file-system";
+import { orderLinesForReading } from "@/domain/inscription";
 import type { TextRecognizer } from "../text-recognizer";
 
 export const phoneTextRecognizer: TextRecognizer = {
@@ -9,6 +10,8 @@ export const phoneTextRecognizer: TextRecognizer = {
       throw new Error("jpegUri must be an existing file:// URI");
     }
     const { blocks } = await TextRecognition.recognize(jpegUri);
-    return blocks.flatMap((block) => block.lines.map((line) => line.text));
+    // ML Kit's result has no defined block order, so the order comes from the frames.
+    const lines = blocks.flatMap((block) => block.lines);
+    return orderLinesForReading(lines.flatMap(({ text, frame }) => (frame ? { text, ...frame } : [])));
   },
 };
