@@ -1,19 +1,23 @@
+import { isEqual } from "es-toolkit";
 import type { Cemetery, Trip } from "@/domain/records";
 import {
   getLastVisitedAt,
   getTripProgress,
   type GraveLookup,
+  resolveCemeteryId,
   type ResolvedStop,
   type TripDraft,
   type TripProgress,
 } from "@/domain/trip";
 import { UserFacingError } from "@/domain/user-facing-error";
+import { showSnackbar } from "@/store/snackbar-store";
 import { useDatabase, useTable } from "./use-records";
 
 /** A trip joined with the records that are displayed with it. */
 export interface TripDetails extends TripProgress {
   trip: Trip;
   title: string;
+  cemeteryId: string;
   cemetery: Cemetery | undefined;
   /** The closed stops, then the pending stops. */
   stops: ResolvedStop[];
@@ -29,10 +33,9 @@ export function useTripResolver(): (trip: Trip) => TripDetails {
   return (trip) => {
     const progress = getTripProgress(trip, graves.get);
     const stops = [...progress.closedStops, ...progress.pendingStops];
-    // The trip follows its graves when all of them were moved to another cemetery.
-    const hasMoved = stops.length > 0 && stops.every((stop) => stop.grave.cemeteryId !== trip.cemeteryId);
-    const cemetery = cemeteries.get(hasMoved ? stops[0].grave.cemeteryId : trip.cemeteryId);
-    return { ...progress, trip, stops, cemetery, title: getCemeteryName(cemetery) };
+    const cemeteryId = resolveCemeteryId(trip, stops);
+    const cemetery = cemeteries.get(cemeteryId);
+    return { ...progress, trip, stops, cemeteryId, cemetery, title: getCemeteryName(cemetery) };
   };
 }
 
@@ -45,16 +48,36 @@ export function useTripDetails(tripId: string): TripDetails | undefined {
 
 type TripEdit = (trip: TripDraft, getGrave: GraveLookup) => TripDraft;
 
-/** An edit receives the stored trip, which can be newer than the rendered one after a dialog or a sync. */
-export function useTripEditor(tripId: string): (edit: TripEdit) => Promise<void> {
+/**
+ * An edit receives the stored trip, which can be newer than the rendered one after a dialog or a sync. With
+ * `undoMessage`, a snackbar offers to revert the edit.
+ */
+export function useTripEditor(tripId: string): (edit: TripEdit, undoMessage?: string) => Promise<void> {
   const database = useDatabase();
-  return async (edit) => {
-    const { trips, graves } = database.records.getState();
-    const trip = trips.get(tripId);
+
+  function getStoredTrip(): Trip {
+    const trip = database.records.getState().trips.get(tripId);
     if (!trip) {
       throw new UserFacingError("This trip has been deleted.");
     }
-    await database.commit({ save: { trips: [edit(trip, graves.get)] } });
+    return trip;
+  }
+
+  async function revertEdit(previousTrip: Trip, editedTrip: Trip): Promise<void> {
+    const storedTrip = getStoredTrip();
+    if (!isEqual(storedTrip.stops, editedTrip.stops)) {
+      throw new UserFacingError("The trip has changed since then, so this can no longer be undone.");
+    }
+    await database.commit({ save: { trips: [{ ...storedTrip, stops: previousTrip.stops }] } });
+  }
+
+  return async (edit, undoMessage) => {
+    const previousTrip = getStoredTrip();
+    await database.commit({ save: { trips: [edit(previousTrip, database.records.getState().graves.get)] } });
+    if (undoMessage) {
+      const editedTrip = getStoredTrip();
+      showSnackbar(undoMessage, { label: "Undo", onPress: () => revertEdit(previousTrip, editedTrip) });
+    }
   };
 }
 

@@ -48,10 +48,12 @@ function TripOption({ details, grave, onClose }: AddToTripSheetProps & { details
 
 export function AddToTripSheet({ grave, onClose }: AddToTripSheetProps): ReactElement {
   const resolveTrip = useTripResolver();
-  const trips = useTable("trips").listReferencing(getTripCemeteryId(grave));
-  const openTrips = sortBy(trips, ["plannedFor"])
+  const unfinishedTrips = useTable("trips")
+    .list()
+    .filter((trip) => trip.status !== "done");
+  const openTrips = sortBy(unfinishedTrips, ["plannedFor"])
     .map(resolveTrip)
-    .filter(({ status }) => status !== "done");
+    .filter(({ cemeteryId, status }) => cemeteryId === getTripCemeteryId(grave) && status !== "done");
 
   function planNewTrip(): void {
     onClose();

@@ -9,6 +9,7 @@ import type { Grave } from "@/domain/records";
 import { joinDetails } from "@/domain/text";
 import type { Arrival } from "@/hooks/use-arrival";
 import { useGraveSummarizer } from "@/hooks/use-grave-summary";
+import { useGraveKinship } from "@/hooks/use-kinship";
 import { MovePinButton } from "./move-pin-button";
 
 /** Identifies the grave over the last meters, and offers corrections for when the GPS or the pin is wrong. */
@@ -16,7 +17,8 @@ export function TargetCard({ grave, arrival }: { grave: Grave; arrival: Arrival 
   const getSummary = useGraveSummarizer();
   const { title, people, photos } = getSummary(grave);
   const { fix } = arrival.position;
-  const lines = [joinDetails(people.length === 1 && formatLifespan(people[0])), grave.plotNote];
+  const kinship = useGraveKinship(people);
+  const lines = [joinDetails(kinship, people.length === 1 && formatLifespan(people[0])), grave.plotNote];
   return (
     <View>
       <Card>

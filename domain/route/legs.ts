@@ -1,13 +1,8 @@
 import { sum } from "es-toolkit";
 import { type Coordinates, getDistanceM } from "../geo";
 
-/** Element `i` is the distance from position `i - 1` to position `i`. The first element is 0. */
-export function getLegDistancesM(positions: readonly Coordinates[]): number[] {
-  return positions.map((position, index) => (index === 0 ? 0 : getDistanceM(positions[index - 1], position)));
-}
-
 export function getRouteLengthM(positions: readonly Coordinates[]): number {
-  return sum(getLegDistancesM(positions));
+  return sum(positions.slice(1).map((position, index) => getDistanceM(positions[index], position)));
 }
 
 /** Inserts `stop` where it adds the least distance. The first stop stays first, and the others keep their order. */

@@ -21,6 +21,12 @@ export function getTripCemeteryId(grave: Grave): string {
   return grave.cemeteryId ?? NIL_UUID;
 }
 
+/** A trip follows its graves when all of them were moved to another cemetery. */
+export function resolveCemeteryId(trip: TripDraft, stops: readonly ResolvedStop[]): string {
+  const cemeteryIds = stops.map((stop) => getTripCemeteryId(stop.grave));
+  return cemeteryIds.length === 0 || cemeteryIds.includes(trip.cemeteryId) ? trip.cemeteryId : cemeteryIds[0];
+}
+
 /** `graveIds` are in walking order. */
 export function createTrip(id: string, { cemeteryId, plannedFor, graveIds }: TripFormValues): TripDraft {
   return setNextStops({ id, cemeteryId, plannedFor, status: "planned", stops: [] }, graveIds);

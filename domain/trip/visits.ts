@@ -15,11 +15,8 @@ export function resumeAtStop(trip: TripDraft, graveId: string): TripDraft {
   return { ...setNextStops(trip, [graveId]), status: "active" };
 }
 
-/** Skips the remaining stops. A visit in which no stop was closed becomes a planned trip again. */
+/** Skips the remaining stops. */
 export function endVisit(trip: TripDraft): TripDraft {
-  if (trip.stops.every((stop) => stop.state === "pending")) {
-    return { ...trip, status: "planned" };
-  }
   const stops = trip.stops.map((stop): TripStop => (stop.state === "pending" ? { ...stop, state: "skipped" } : stop));
   return { ...trip, stops, status: "done" };
 }
