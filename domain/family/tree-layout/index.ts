@@ -1,0 +1,3 @@
+export { layoutTree } from "./layout-tree";
+export { DEFAULT_CARD_SIZE } from "./spacing";
+export type { Point, Rectangle, Size, TreeCard, TreeDepth, TreeLayout, TreeLink, TreeSlot } from "./types";
