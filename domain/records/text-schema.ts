@@ -6,7 +6,7 @@ const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud8
 
 /** Idempotent, so the app and the server store the same string. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, "").trim();
+  return text.replace(UNSTORABLE_CHARACTERS, "").replace(/\r\n?/g, "\n").trim();
 }
 
 export function createTextSchema(maxLength: number): z.ZodString {
