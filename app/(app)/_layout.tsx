@@ -1,5 +1,6 @@
 import { Redirect, Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { AccountTasks } from "@/components/shell/account-tasks";
 import { FailureScreen } from "@/components/shell/failure-screen";
 import { LoadingView, OverlayHost } from "@/components/ui";
 import { OpenAccountContext, useAccountState } from "@/hooks/use-account";
@@ -29,6 +30,7 @@ export default function AccountLayout(): ReactElement {
     case "open":
       return (
         <OpenAccountContext key={state.account.key} value={state.account}>
+          <AccountTasks />
           <OverlayHost>
             <Stack screenOptions={{ headerShown: false }} />
           </OverlayHost>

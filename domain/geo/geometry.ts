@@ -75,3 +75,8 @@ export function findNearest<T extends Coordinates>(
   }
   return nearest;
 }
+
+/** Combines two optional record fields. */
+export function toPosition(lat: number | undefined, lng: number | undefined): Coordinates | undefined {
+  return lat !== undefined && lng !== undefined && isValidPosition({ lat, lng }) ? { lat, lng } : undefined;
+}
