@@ -1,3 +1,4 @@
+import { pickBy } from "es-toolkit";
 import { z } from "zod";
 import {
   createLifeDateFields,
@@ -88,4 +89,13 @@ export function getPersonFormValues(person: Partial<Draft<Person>>): PersonFormV
     burialPlace: person.burialPlace ?? "",
     notes: person.notes ?? "",
   };
+}
+
+/** Applies only the fields that differ from `initial`, so a change that synced while the form was open survives. */
+export function applyPersonEdit(current: Draft<Person>, initial: Draft<Person>, fields: PersonFields): Draft<Person> {
+  const changes = pickBy(fields, (value, key) => value !== initial[key]);
+  // The coordinates describe the previous burial place.
+  const staleFields =
+    initial.burialPlace && "burialPlace" in changes ? { burialLat: undefined, burialLng: undefined } : {};
+  return { ...current, ...changes, ...staleFields };
 }

@@ -1,6 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { lightFormat } from "date-fns";
-import { useState } from "react";
 import { type Control, useForm, type UseFormReturn } from "react-hook-form";
 import {
   createPersonFormSchema,
@@ -9,10 +7,11 @@ import {
   type PersonFormValues,
 } from "@/domain/person-form";
 import type { Draft, Person } from "@/domain/records";
+import { useToday } from "./use-today";
 
 export type PersonFormControl = Control<PersonFormValues, unknown, PersonFields>;
 
 export function usePersonForm(person: Partial<Draft<Person>>): UseFormReturn<PersonFormValues, unknown, PersonFields> {
-  const [schema] = useState(() => createPersonFormSchema(lightFormat(new Date(), "yyyy-MM-dd")));
+  const schema = createPersonFormSchema(useToday());
   return useForm({ defaultValues: getPersonFormValues(person), resolver: zodResolver(schema) });
 }

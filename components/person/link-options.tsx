@@ -1,16 +1,10 @@
 import { groupBy } from "es-toolkit";
 import type { ReactElement } from "react";
-import { RowGroup, Section, SegmentedControl } from "@/components/ui";
+import { RowGroup, Section } from "@/components/ui";
 import type { LinkOffer } from "@/domain/family";
 import type { NewRelativeState } from "@/hooks/use-new-relative";
+import { NatureControl } from "./nature-control";
 import { PersonRow } from "./person-row";
-
-const NATURE_OPTIONS = [
-  { label: "Birth", value: undefined },
-  { label: "Adoptive", value: "adoptive" },
-  { label: "Step", value: "step" },
-  { label: "Foster", value: "foster" },
-] as const;
 
 const OFFER_TITLES: Record<LinkOffer["type"], string> = {
   otherParent: "Other parent",
@@ -38,16 +32,7 @@ export function LinkOptions({ state }: { state: NewRelativeState }): ReactElemen
           </RowGroup>
         </Section>
       ))}
-      {state.hasNature && (
-        <Section title="Relationship">
-          <SegmentedControl
-            label="Relationship"
-            options={NATURE_OPTIONS}
-            value={state.nature}
-            onChange={state.setNature}
-          />
-        </Section>
-      )}
+      {state.hasNature && <NatureControl value={state.nature} onChange={state.setNature} />}
     </>
   );
 }

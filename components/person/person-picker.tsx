@@ -8,6 +8,7 @@ import { PersonRow } from "./person-row";
 
 interface PersonPickerProps {
   title: string;
+  initialQuery?: string;
   excludedIds?: readonly string[];
   /** The picker stays open until its parent stops rendering it. */
   onPick: (person: Person) => unknown;
@@ -16,8 +17,13 @@ interface PersonPickerProps {
   onClose: () => void;
 }
 
-function PersonSearch({ excludedIds, onPick, onCreate }: Omit<PersonPickerProps, "title" | "onClose">): ReactElement {
-  const [query, setQuery] = useState("");
+function PersonSearch({
+  initialQuery = "",
+  excludedIds,
+  onPick,
+  onCreate,
+}: Omit<PersonPickerProps, "title" | "onClose">): ReactElement {
+  const [query, setQuery] = useState(initialQuery);
   const directory = usePeopleDirectory();
   const typedText = query.trim();
   const listRef = useScrollReset<Person>(typedText);

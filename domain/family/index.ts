@@ -4,3 +4,6 @@ export * from "./kinship";
 export * from "./kinship-wording";
 export * from "./link-rules";
 export * from "./new-relative";
+export * from "./relationship-chain";
+export * from "./relative-groups";
+export * from "./tree-layout";

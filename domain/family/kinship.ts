@@ -12,9 +12,14 @@ export interface Kinship extends Lineage {
 
 export type KinshipFinder = (toId: string) => Kinship | null;
 
-const NO_MARRIAGE = { startsWithMarriage: false, endsWithMarriage: false };
+export const NO_MARRIAGE = { startsWithMarriage: false, endsWithMarriage: false };
 /** Up to a first cousin, a lineage takes precedence over an in-law or step relationship. */
 const MAX_CLOSE_DISTANCE = 4;
+
+export function createSpouseKinship(personId: string, spouseId: string): Kinship {
+  const path = [personId, spouseId];
+  return { up: 0, down: 0, isHalf: false, nature: undefined, path, startsWithMarriage: false, endsWithMarriage: true };
+}
 
 function listSpouseIds(family: Family, personId: string): string[] {
   return family.getRelatives(personId).spouses.map((link) => link.personId);
@@ -69,8 +74,7 @@ export function createKinshipFinder(family: Family, fromId: string): KinshipFind
       return null;
     }
     if (listSpouseIds(family, fromId).includes(toId)) {
-      const path = [fromId, toId];
-      return { up: 0, down: 0, isHalf: false, nature: undefined, path, ...NO_MARRIAGE, endsWithMarriage: true };
+      return createSpouseKinship(fromId, toId);
     }
     const lineage = getLineageFinder(fromId)(toId);
     const byDescent = lineage && { ...lineage, ...NO_MARRIAGE };

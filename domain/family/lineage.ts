@@ -27,14 +27,15 @@ function createJunction(fromSide: Ancestor, toSide: Ancestor): Junction {
   return { fromSide, toSide, up: fromSide.generation + offset, down: toSide.generation + offset, nature };
 }
 
-function isDirectBirthLine({ up, down, nature }: Junction): boolean {
-  return !nature && (up === 0 || down === 0);
+/** A parent or child of any nature, or an ancestor or descendant by birth. */
+function isDirectLine({ up, down, nature }: Junction): boolean {
+  return up + down === 1 || (!nature && (up === 0 || down === 0));
 }
 
-/** Orders a direct birth line first, then the shorter line, then a birth line, then the lower degree of cousin. */
+/** Orders a direct line first, then the shorter line, then a birth line, then the lower degree of cousin. */
 function compareJunctions(left: Junction, right: Junction): number {
   return (
-    Number(isDirectBirthLine(right)) - Number(isDirectBirthLine(left)) ||
+    Number(isDirectLine(right)) - Number(isDirectLine(left)) ||
     left.up + left.down - (right.up + right.down) ||
     Number(Boolean(left.nature)) - Number(Boolean(right.nature)) ||
     Math.min(left.up, left.down) - Math.min(right.up, right.down)

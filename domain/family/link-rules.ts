@@ -1,3 +1,4 @@
+import { countBy } from "es-toolkit";
 import { formatPersonName } from "../person-name";
 import { isAncestorOf } from "./ancestry";
 import type { Family, FamilyMember, FamilyRelation, RelativeLink } from "./graph";
@@ -48,17 +49,20 @@ function isBirthLink({ kind, nature }: ProposedLink): boolean {
   return kind === "parent" && !nature;
 }
 
+/** Returns the user-facing reason why `child` cannot have `addedCount` more birth parents, or `null`. */
+export function validateBirthParentCount(family: Family, child: FamilyMember, addedCount: number): string | null {
+  return listBirthParentIds(family, child.id).length + addedCount > MAX_BIRTH_PARENTS
+    ? `${formatPersonName(child)} can have only two birth parents. Others can be adoptive, step or foster.`
+    : null;
+}
+
 /** Returns the user-facing reason why `links` cannot be saved together, or `null`. */
 export function validateLinks(family: Family, links: readonly ProposedLink[]): string | null {
-  for (const link of links) {
-    const conflict = findLinkConflict(family, link);
-    if (conflict) {
-      return conflict;
-    }
-    const addedCount = links.filter((other) => isBirthLink(other) && other.to.id === link.to.id).length;
-    if (isBirthLink(link) && listBirthParentIds(family, link.to.id).length + addedCount > MAX_BIRTH_PARENTS) {
-      return `${formatPersonName(link.to)} can have only two birth parents. Others can be adoptive, step or foster.`;
-    }
-  }
-  return null;
+  const birthLinks = links.filter(isBirthLink);
+  const addedCounts = countBy(birthLinks, (link) => link.to.id);
+  const problems = [
+    ...links.map((link) => findLinkConflict(family, link)),
+    ...birthLinks.map(({ to }) => validateBirthParentCount(family, to, addedCounts[to.id])),
+  ];
+  return problems.find(Boolean) ?? null;
 }

@@ -1,4 +1,4 @@
-import type { Family } from "./graph";
+import type { Family, RelativeLink } from "./graph";
 
 export function listBirthParentIds(family: Family, personId: string): string[] {
   return family
@@ -39,4 +39,17 @@ export function listSiblingIds(family: Family, personId: string): string[] {
     .parents.flatMap((parent) => family.getRelatives(parent.personId).children)
     .map((child) => child.personId);
   return Array.from(new Set([...childIds, ...listLinkedSiblingIds(family, personId)])).filter((id) => id !== personId);
+}
+
+/** Returns `undefined` for siblings by birth and for linked siblings who share no recorded parent. */
+export function getSiblingNature(family: Family, firstId: string, secondId: string): RelativeLink["nature"] {
+  const secondParents = family.getRelatives(secondId).parents;
+  const natures = family
+    .getRelatives(firstId)
+    .parents.flatMap((first) =>
+      secondParents
+        .filter((second) => second.personId === first.personId)
+        .map((second) => first.nature ?? second.nature),
+    );
+  return natures.includes(undefined) ? undefined : natures[0];
 }

@@ -1,14 +1,10 @@
-import type { LifeDate } from "./life-date";
+import { type LifeDate, splitDate } from "./life-date";
 
 const APPROXIMATION_YEARS = 5;
 
-export function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
-
 /** Returns the first and last day that `lifeDate` can mean, as YYYYMMDD numbers. */
 function getDayRange({ date, qualifier }: LifeDate): { first: number; last: number } {
-  const [year, month, day] = date.split("-").map(Number);
+  const [year, month, day] = splitDate(date);
   const margin = qualifier === "about" ? APPROXIMATION_YEARS : 0;
   return {
     first: qualifier === "before" ? -Infinity : (year - margin) * 10_000 + (month ?? 1) * 100 + (day ?? 1),

@@ -1,17 +1,17 @@
 import type { DateQualifier } from "../records";
 import { MONTH_NAMES } from "./calendar";
-import { getBirthDate, getDeathDate, type LifeDate, type LifeDateFields } from "./life-date";
+import { getBirthDate, getDeathDate, getYear, type LifeDate, type LifeDateFields, splitDate } from "./life-date";
 
 const YEAR_PREFIXES: Record<DateQualifier, string> = { about: "c. ", before: "bef. ", after: "aft. " };
 
 /** Returns "14 March 1931" or "about 1931". `parseLifeDate` reads the result back to the same value. */
 export function formatLifeDate({ date, qualifier }: LifeDate): string {
-  const [year, month, day] = date.split("-").map(Number);
-  return [qualifier, day, MONTH_NAMES[month - 1], year].filter(Boolean).join(" ");
+  const [year, month, day] = splitDate(date);
+  return [qualifier, day, month && MONTH_NAMES[month - 1], year].filter(Boolean).join(" ");
 }
 
 function formatYear({ date, qualifier }: LifeDate): string {
-  return `${qualifier ? YEAR_PREFIXES[qualifier] : ""}${Number(date.slice(0, 4))}`;
+  return `${qualifier ? YEAR_PREFIXES[qualifier] : ""}${getYear(date)}`;
 }
 
 /** Returns "1931–2004", "Born 1958", "Died c. 1900" or an empty string. */

@@ -1,3 +1,5 @@
+export * from "./age";
+export * from "./anniversaries";
 export * from "./calendar";
 export * from "./compare";
 export * from "./format";

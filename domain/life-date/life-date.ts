@@ -8,6 +8,15 @@ export interface LifeDate {
 
 export type LifeDateFields = Pick<Person, "birthDate" | "birthQualifier" | "deathDate" | "deathQualifier">;
 
+export function splitDate(date: string): [year: number, month?: number, day?: number] {
+  const [year, month, day] = date.split("-").map(Number);
+  return [year, month, day];
+}
+
+export function getYear(date: string): number {
+  return Number.parseInt(date, 10);
+}
+
 export function getBirthDate(person: LifeDateFields): LifeDate | undefined {
   return person.birthDate ? { date: person.birthDate, qualifier: person.birthQualifier } : undefined;
 }

@@ -1,4 +1,5 @@
 import { memoize } from "es-toolkit";
+import { getYear } from "../life-date";
 import type { Draft, Person } from "../records";
 import { splitWords } from "./split-words";
 import { createVocabulary, type MatchType, type SearchField, type Vocabulary } from "./vocabulary";
@@ -139,8 +140,8 @@ export function indexPeople(people: readonly IndexedPerson[]): PeopleIndex {
     addPostings("detail", person.birthPlace);
     addPostings("detail", person.deathPlace);
     addPostings("detail", person.burialPlace);
-    addPostings("detail", person.birthDate && String(Number.parseInt(person.birthDate, 10)));
-    addPostings("detail", person.deathDate && String(Number.parseInt(person.deathDate, 10)));
+    addPostings("detail", person.birthDate && String(getYear(person.birthDate)));
+    addPostings("detail", person.deathDate && String(getYear(person.deathDate)));
     const entry = {
       id: person.id,
       givenName: foldName(person.givenName ?? ""),

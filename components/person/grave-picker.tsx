@@ -1,0 +1,49 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { GraveRow } from "@/components/grave/grave-row";
+import { RowGroupCell, SearchField, Sheet, StatusView } from "@/components/ui";
+import type { Grave } from "@/domain/records";
+import { useGraveSearch } from "@/hooks/use-grave-search";
+import { useGraveSummarizer } from "@/hooks/use-grave-summary";
+import { useTable } from "@/hooks/use-records";
+import { useScrollReset } from "@/hooks/use-scroll-reset";
+
+interface GravePickerProps {
+  onPick: (grave: Grave) => unknown;
+  onClose: () => void;
+}
+
+function GraveSearch({ onPick }: Pick<GravePickerProps, "onPick">): ReactElement {
+  const [query, setQuery] = useState("");
+  const graves = useGraveSearch(useTable("graves").list(), query, null);
+  const getSummary = useGraveSummarizer();
+  const listRef = useScrollReset<Grave>(query);
+  return (
+    <>
+      <SearchField label="Search graves" placeholder="Name, cemetery or plot" value={query} onChangeText={setQuery} />
+      <FlashList
+        ref={listRef}
+        data={graves}
+        keyExtractor={(grave) => grave.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item, index }) => (
+          <RowGroupCell isFirst={index === 0} isLast={index === graves.length - 1}>
+            <GraveRow summary={getSummary(item)} hasChevron={false} onPress={() => onPick(item)} />
+          </RowGroupCell>
+        )}
+        ListEmptyComponent={
+          <StatusView icon="search" title="No grave matches" message="Try fewer letters or another name." />
+        }
+      />
+    </>
+  );
+}
+
+export function GravePicker({ onPick, onClose }: GravePickerProps): ReactElement {
+  return (
+    <Sheet title="Choose a grave" layout="fill" onClose={onClose}>
+      <GraveSearch onPick={onPick} />
+    </Sheet>
+  );
+}

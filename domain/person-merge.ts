@@ -1,0 +1,145 @@
+import { upperFirst } from "es-toolkit";
+import { type Family, type FamilyRelation, isAncestorOf } from "./family";
+import { formatCoordinates } from "./geo";
+import { formatLifeDate, getBirthDate, getDeathDate, type LifeDate } from "./life-date";
+import { type Draft, MAX_NOTES_LENGTH, type Person } from "./records";
+import { UserFacingError } from "./user-facing-error";
+
+type PersonDraft = Draft<Person>;
+
+/** `duplicate` is merged into `survivor`, whose id remains. */
+export interface MergePair {
+  readonly survivor: PersonDraft;
+  readonly duplicate: PersonDraft;
+  /** Returns text that identifies a grave, or `undefined` when it does not exist. Omit it to ignore graves. */
+  readonly describeGrave?: (graveId: string | undefined) => string | undefined;
+}
+
+export type MergeSide = "survivor" | "duplicate";
+
+export interface MergeConflict {
+  readonly label: string;
+  readonly values: Record<MergeSide, string>;
+  readonly chosenSide: MergeSide;
+}
+
+/** Properties that are taken together from one of the two records. */
+interface MergeField {
+  readonly label: string;
+  readonly keys: readonly (keyof PersonDraft)[];
+  formatValue(person: PersonDraft, pair: MergePair): string | undefined;
+}
+
+function formatOptionalDate(date: LifeDate | undefined): string | undefined {
+  return date && formatLifeDate(date);
+}
+
+const MERGE_FIELDS: readonly MergeField[] = [
+  { label: "Given name", keys: ["givenName"], formatValue: (person) => person.givenName },
+  { label: "Family name", keys: ["familyName"], formatValue: (person) => person.familyName },
+  { label: "Family name at birth", keys: ["birthName"], formatValue: (person) => person.birthName },
+  { label: "Sex", keys: ["sex"], formatValue: (person) => person.sex && upperFirst(person.sex) },
+  {
+    label: "Date of birth",
+    keys: ["birthDate", "birthQualifier"],
+    formatValue: (person) => formatOptionalDate(getBirthDate(person)),
+  },
+  { label: "Place of birth", keys: ["birthPlace"], formatValue: (person) => person.birthPlace },
+  {
+    label: "Date of death",
+    keys: ["deathDate", "deathQualifier"],
+    formatValue: (person) => formatOptionalDate(getDeathDate(person)),
+  },
+  { label: "Place of death", keys: ["deathPlace"], formatValue: (person) => person.deathPlace },
+  { label: "Place of burial", keys: ["burialPlace"], formatValue: (person) => person.burialPlace },
+  {
+    label: "Burial coordinates",
+    keys: ["burialLat", "burialLng"],
+    formatValue: ({ burialLat: lat, burialLng: lng }) =>
+      lat === undefined || lng === undefined ? undefined : formatCoordinates({ lat, lng }),
+  },
+  { label: "Grave", keys: ["graveId"], formatValue: (person, pair) => pair.describeGrave?.(person.graveId) },
+];
+
+/** Returns the user-facing reason why the two cannot be one person, or `null`. */
+export function validateMerge(family: Family, firstId: string, secondId: string): string | null {
+  return isAncestorOf(family, firstId, secondId) || isAncestorOf(family, secondId, firstId)
+    ? "One is recorded as an ancestor of the other. If that link is wrong, remove it first."
+    : null;
+}
+
+/**
+ * Returns the fields in which the records have different values. A value that contains the other one is chosen, as
+ * "14 March 1931" contains "1931"; otherwise the survivor's is.
+ */
+export function listMergeConflicts(pair: MergePair): MergeConflict[] {
+  return MERGE_FIELDS.flatMap(({ label, keys, formatValue }) => {
+    const survivor = formatValue(pair.survivor, pair);
+    const duplicate = formatValue(pair.duplicate, pair);
+    if (!survivor || !duplicate || keys.every((key) => pair.survivor[key] === pair.duplicate[key])) {
+      return [];
+    }
+    return {
+      label,
+      values: { survivor, duplicate },
+      chosenSide: duplicate.includes(survivor) ? "duplicate" : "survivor",
+    };
+  });
+}
+
+/** Returns one record with the values of both. A conflicting value that was not chosen is appended to the notes. */
+export function mergePersonFields(
+  pair: MergePair,
+  conflicts: readonly MergeConflict[] = listMergeConflicts(pair),
+): PersonDraft {
+  const { survivor, duplicate } = pair;
+  const merged = { ...survivor };
+  for (const { label, keys, formatValue } of MERGE_FIELDS) {
+    const chosenSide = conflicts.find((conflict) => conflict.label === label)?.chosenSide;
+    if (formatValue(duplicate, pair) && chosenSide !== "survivor") {
+      Object.assign(merged, Object.fromEntries(keys.map((key) => [key, duplicate[key]])));
+    }
+  }
+  const alternatives = conflicts.map(
+    ({ label, values, chosenSide }) =>
+      `${label} also recorded as: ${chosenSide === "survivor" ? values.duplicate : values.survivor}`,
+  );
+  const additions = [duplicate.notes, ...alternatives].filter((text) => text && !survivor.notes?.includes(text));
+  const notes = [survivor.notes, additions.join("\n")].filter(Boolean).join("\n\n");
+  if (notes.length > MAX_NOTES_LENGTH) {
+    throw new UserFacingError("Together, the notes of these two are too long. Shorten them, then merge.");
+  }
+  return { ...merged, notes: notes || undefined };
+}
+
+/** A spouse or sibling relation has no direction. */
+function getRelationKey({ kind, fromPersonId, toPersonId, nature }: FamilyRelation): string {
+  const personIds = [fromPersonId, toPersonId];
+  return [kind, nature, ...(kind === "parent" ? personIds : personIds.sort())].join("/");
+}
+
+/** Moves the duplicate's relations to the survivor. Those that become repeats or self-links are redundant. */
+export function mergeRelations(
+  { survivor, duplicate }: Pick<MergePair, "survivor" | "duplicate">,
+  listRelations: (personId: string) => readonly FamilyRelation[],
+): { moved: FamilyRelation[]; redundantIds: string[] } {
+  const replaceId = (personId: string): string => (personId === duplicate.id ? survivor.id : personId);
+  const knownKeys = new Set(listRelations(survivor.id).map(getRelationKey));
+  const moved: FamilyRelation[] = [];
+  const redundantIds: string[] = [];
+  for (const original of listRelations(duplicate.id)) {
+    const relation = {
+      ...original,
+      fromPersonId: replaceId(original.fromPersonId),
+      toPersonId: replaceId(original.toPersonId),
+    };
+    const key = getRelationKey(relation);
+    if (knownKeys.has(key) || relation.fromPersonId === relation.toPersonId) {
+      redundantIds.push(relation.id);
+    } else {
+      knownKeys.add(key);
+      moved.push(relation);
+    }
+  }
+  return { moved, redundantIds };
+}

@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { formatCoordinates } from "@/domain/geo";
+import {
+  listMergeConflicts,
+  type MergeConflict,
+  mergePersonFields,
+  mergeRelations,
+  type MergeSide,
+  validateMerge,
+} from "@/domain/person-merge";
+import { formatPersonName } from "@/domain/person-name";
+import { type Person, PROFILE_ID } from "@/domain/records";
+import { joinDetails } from "@/domain/text";
+import { useFamily } from "./use-family";
+import { useSelfPerson } from "./use-kinship";
+import { useTable } from "./use-records";
+import { useUndoableCommit } from "./use-undoable-commit";
+
+interface PersonMerge {
+  /** Why the merge is refused. */
+  problem: string | null;
+  conflicts: MergeConflict[];
+  chooseSide(label: string, side: MergeSide): void;
+  commitMerge(): Promise<void>;
+}
+
+export function usePersonMerge(survivor: Person, duplicate: Person): PersonMerge {
+  const graves = useTable("graves");
+  const cemeteries = useTable("cemeteries");
+  const relations = useTable("relations");
+  const isDuplicateSelf = useSelfPerson()?.id === duplicate.id;
+  const problem = validateMerge(useFamily(), survivor.id, duplicate.id);
+  const commitWithUndo = useUndoableCommit();
+  const [sidesByLabel, setSidesByLabel] = useState<Record<string, MergeSide>>({});
+
+  function describeGrave(graveId: string | undefined): string | undefined {
+    const grave = graves.get(graveId);
+    return grave && joinDetails(cemeteries.get(grave.cemeteryId)?.name, grave.plotNote, formatCoordinates(grave));
+  }
+  const pair = { survivor, duplicate, describeGrave };
+  const conflicts = listMergeConflicts(pair).map((conflict) => ({
+    ...conflict,
+    chosenSide: sidesByLabel[conflict.label] ?? conflict.chosenSide,
+  }));
+
+  async function commitMerge(): Promise<void> {
+    const person = mergePersonFields(pair, conflicts);
+    const name = formatPersonName(person);
+    const { moved, redundantIds } = mergeRelations(pair, relations.listReferencing);
+    // A person has one grave, so the other one keeps the name in its notes.
+    const unlinkedGraves = [survivor.graveId, duplicate.graveId]
+      .filter((graveId) => graveId !== person.graveId)
+      .flatMap((graveId) => graves.get(graveId) ?? [])
+      .map((grave) => ({ ...grave, notes: `${grave.notes ?? ""}\n\nAlso recorded as the grave of ${name}.` }));
+    const profiles = isDuplicateSelf ? [{ id: PROFILE_ID, selfPersonId: survivor.id }] : [];
+    await commitWithUndo(
+      {
+        save: { people: [person], relations: moved, graves: unlinkedGraves, profiles },
+        delete: { people: [duplicate.id], relations: redundantIds },
+      },
+      `Merged into ${name}`,
+    );
+  }
+
+  return {
+    problem,
+    conflicts,
+    chooseSide: (label, side) => setSidesByLabel({ ...sidesByLabel, [label]: side }),
+    commitMerge,
+  };
+}
