@@ -94,8 +94,6 @@ export function getPersonFormValues(person: Partial<Draft<Person>>): PersonFormV
 /** Applies only the fields that differ from `initial`, so a change that synced while the form was open survives. */
 export function applyPersonEdit(current: Draft<Person>, initial: Draft<Person>, fields: PersonFields): Draft<Person> {
   const changes = pickBy(fields, (value, key) => value !== initial[key]);
-  // The coordinates describe the previous burial place.
-  const staleFields =
-    initial.burialPlace && "burialPlace" in changes ? { burialLat: undefined, burialLng: undefined } : {};
-  return { ...current, ...changes, ...staleFields };
+  const isBurialCleared = Boolean(initial.burialPlace) && !fields.burialPlace;
+  return { ...current, ...changes, ...(isBurialCleared && { burialLat: undefined, burialLng: undefined }) };
 }

@@ -2,7 +2,8 @@ import { upperFirst } from "es-toolkit";
 import { type Family, type FamilyRelation, isAncestorOf } from "./family";
 import { formatCoordinates } from "./geo";
 import { formatLifeDate, getBirthDate, getDeathDate, type LifeDate } from "./life-date";
-import { type Draft, MAX_NOTES_LENGTH, type Person } from "./records";
+import { splitWords } from "./people-search";
+import { dateQualifierSchema, type Draft, MAX_NOTES_LENGTH, type Person } from "./records";
 import { UserFacingError } from "./user-facing-error";
 
 type PersonDraft = Draft<Person>;
@@ -68,10 +69,15 @@ export function validateMerge(family: Family, firstId: string, secondId: string)
     : null;
 }
 
-/**
- * Returns the fields in which the records have different values. A value that contains the other one is chosen, as
- * "14 March 1931" contains "1931"; otherwise the survivor's is.
- */
+/** True when `value` has every word of `other` and adds no doubt, as "14 March 1931" refines "1931". */
+function isRefinementOf(value: string, other: string): boolean {
+  const words = splitWords(value);
+  const otherWords = splitWords(other);
+  const isQualified = dateQualifierSchema.safeParse(words[0]).success;
+  return !isQualified && words.length > otherWords.length && otherWords.every((word) => words.includes(word));
+}
+
+/** Returns the fields in which the records differ. The survivor's value is chosen unless the other refines it. */
 export function listMergeConflicts(pair: MergePair): MergeConflict[] {
   return MERGE_FIELDS.flatMap(({ label, keys, formatValue }) => {
     const survivor = formatValue(pair.survivor, pair);
@@ -82,7 +88,7 @@ export function listMergeConflicts(pair: MergePair): MergeConflict[] {
     return {
       label,
       values: { survivor, duplicate },
-      chosenSide: duplicate.includes(survivor) ? "duplicate" : "survivor",
+      chosenSide: isRefinementOf(duplicate, survivor) ? "duplicate" : "survivor",
     };
   });
 }

@@ -8,7 +8,8 @@ type TypedPerson = PersonName & LifeDateFields & Pick<Person, "birthName">;
 const NAME_PARTICLES = new Set("van von de del della der den di da dos du la le ter ten zu bin ibn".split(" "));
 const BIRTH_NAME_MARKER = / (?:née|nee|born|geb\.|z d\.|z domu) /i;
 const RANGE_SEPARATOR = /[–—]| - | to | (?:died|d\.) /i;
-const HYPHENATED_RANGE = /(\d{4})-(?=\d{3}|\d+[./ ]|\D|$)/;
+/** The hyphen or space after a first year, as in "1931-2004" and "1931 2004", but not in "1931-03-14". */
+const UNMARKED_RANGE = /(\d{4})(?:-(?=\d{3}|\d+[./ ]|\D|$)| (?=\d))/;
 
 function parseDate(text: string): LifeDate | undefined {
   const result = parseLifeDate(text);
@@ -22,7 +23,7 @@ function parseDate(text: string): LifeDate | undefined {
 function parseLifespan(text: string): LifeDateFields | null {
   const parts = ` ${text}`
     .replace(/^ (born|b\.)/i, "")
-    .replace(HYPHENATED_RANGE, "$1–")
+    .replace(UNMARKED_RANGE, "$1–")
     .split(RANGE_SEPARATOR);
   const dates = parts.map(parseDate);
   const [birth, death] = dates;
@@ -63,9 +64,9 @@ function parseNames(text: string): TypedPerson {
 export function parsePersonText(text: string): TypedPerson {
   const words = text.split(/[\s()]+/).filter(Boolean);
   for (let dateIndex = 0; dateIndex < words.length; dateIndex++) {
-    // In "Theresa May 1956" the second word is a family name, not a month.
-    const isFamilyName = dateIndex === 1 && parseMonthName(words[dateIndex]) !== null;
-    const lifespan = isFamilyName ? null : parseLifespan(words.slice(dateIndex).join(" "));
+    // In "Jan 1925" and "Theresa May 1956" the word before the year is a name, not a month.
+    const isName = dateIndex < 2 && parseMonthName(words[dateIndex]) !== null;
+    const lifespan = isName ? null : parseLifespan(words.slice(dateIndex).join(" "));
     if (lifespan) {
       return { ...parseNames(words.slice(0, dateIndex).join(" ")), ...lifespan };
     }
