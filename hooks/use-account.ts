@@ -1,6 +1,7 @@
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 import type { AccountState, OpenAccount } from "@/services/accounts/account-manager";
+import { isGuestUser, type SessionState } from "@/services/accounts/session";
 import { useAppServices } from "./use-app-services";
 
 export const OpenAccountContext = createContext<OpenAccount | null>(null);
@@ -16,4 +17,13 @@ export function useOpenAccount(): OpenAccount {
     throw new Error("useOpenAccount() requires an OpenAccountContext provider");
   }
   return account;
+}
+
+export function useSession(): SessionState {
+  return useStore(useOpenAccount().session.state);
+}
+
+/** Lead a guest to `/sign-in`, which saves the account and then returns. */
+export function useIsGuest(): boolean {
+  return isGuestUser(useSession().user);
 }

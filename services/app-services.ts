@@ -1,11 +1,16 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { type AccountManager, createAccountManager } from "./accounts/account-manager";
+import { type ApiClient, createApiClient } from "./api/api-client";
+import { createId } from "./create-id";
 import type { Devices } from "./device/devices";
+import { startSyncTriggers } from "./sync/sync-triggers";
 
 export interface AppServices {
   readonly devices: Devices;
   readonly accounts: AccountManager;
+  /** For routes that need no account. */
+  readonly publicApi: ApiClient;
   readonly queryClient: QueryClient;
 }
 
@@ -15,7 +20,16 @@ export function startAppServices(devices: Devices): AppServices {
     const subscription = AppState.addEventListener("change", (appState) => setFocused(appState !== "background"));
     return () => subscription.remove();
   });
-  const accounts = createAccountManager(devices);
+  const dependencies = { ...devices, createId, getNowMs: () => Date.now(), isOnline: () => onlineManager.isOnline() };
+  const accounts = createAccountManager(dependencies);
+  const queryClient = new QueryClient();
+  // One account's cached responses must never be shown to the next.
+  accounts.state.subscribe((_state, previousState) => {
+    if (previousState.status === "open") {
+      queryClient.clear();
+    }
+  });
+  startSyncTriggers(accounts);
   void accounts.restoreAccount();
-  return { devices, accounts, queryClient: new QueryClient() };
+  return { devices, accounts, publicApi: createApiClient(dependencies), queryClient };
 }

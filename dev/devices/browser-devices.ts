@@ -3,6 +3,7 @@ import { showSnackbar } from "@/store/snackbar-store";
 import { browserCamera } from "./camera";
 import { simulatedCompass } from "./compass";
 import { BrowserDatePicker } from "./date-picker";
+import { browserGoogleSignIn } from "./google-sign-in";
 import { simulatedLocation } from "./location";
 import { MapLibreView } from "./map-view";
 import { browserNetwork } from "./network";
@@ -27,7 +28,7 @@ export const browserDevices: Devices = {
   textRecognizer: browserTextRecognizer,
   DatePicker: BrowserDatePicker,
   sharing: browserSharing,
-  googleSignIn: null,
+  googleSignIn: browserGoogleSignIn,
   crashReporter: { reportError: console.error },
   openSettings: async () => showSnackbar("Change permissions in the simulated phone's panel."),
 };

@@ -1,18 +1,29 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { createId } from "@/services/create-id";
+import {
+  type SessionResponse,
+  sessionResponseSchema,
+  type SignInRequest,
+  type User,
+  type VerifiedCredential,
+} from "@/domain/api/accounts";
+import { okResponseSchema } from "@/domain/api/common";
+import { createApiClient } from "@/services/api/api-client";
 import { createDocumentStore } from "@/services/database/document-store";
-import { type LocalDatabase, openLocalDatabase } from "@/services/database/local-database";
-import type { Devices } from "@/services/device/devices";
+import { createAccountStorage, listAccountKeys } from "./account-storage";
+import type { AccountDependencies } from "./dependencies";
+import { type OpenAccount, openAccount } from "./open-account";
+import { isGuestUser } from "./session";
 
+export type { OpenAccount };
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
 const REGISTRY_DOCUMENT = "accounts";
-const registrySchema = z.object({ activeKey: z.string() });
-
-export interface OpenAccount {
-  /** Generated on this device and never changed. It prefixes the account's storage keys and photo files. */
-  readonly key: string;
-  readonly database: LocalDatabase;
-}
+const registrySchema = z.object({
+  activeKey: z.string().optional(),
+  /** Set while an account is being removed, so that a removal that is interrupted is finished later. */
+  removedKey: z.string().optional(),
+});
 
 export type AccountState =
   | { status: "loading" }
@@ -24,25 +35,91 @@ export interface AccountManager {
   readonly state: StoreApi<AccountState>;
   /** Opens the account that was last active. */
   restoreAccount(): Promise<void>;
+  /** Returns to this device's guest, or starts one. Needs no network. */
   continueAsGuest(): Promise<void>;
+  /** The account that was open keeps its records on this device. */
+  signIn(credential: SignInRequest): Promise<void>;
+  /** Also signs in. */
+  resetPassword(credential: VerifiedCredential): Promise<void>;
+  /** Removes a saved account from this device only when the server holds all of it. A guest always stays. */
+  signOut(account: OpenAccount): Promise<void>;
+  /** Deletes the account on the server, then on this device. */
+  deleteAccount(account: OpenAccount): Promise<void>;
+  removeFromDevice(account: OpenAccount): Promise<void>;
 }
 
-export function createAccountManager({ storage }: Devices): AccountManager {
+export function createAccountManager(dependencies: AccountDependencies): AccountManager {
+  const { storage, createId } = dependencies;
   const state = createStore<AccountState>(() => ({ status: "loading" }));
   const documents = createDocumentStore(storage, "device/");
+  const publicApi = createApiClient(dependencies);
 
-  async function openAccount(key: string): Promise<void> {
-    const database = await openLocalDatabase({ storage, keyPrefix: `account/${key}/` });
-    state.setState({ status: "open", account: { key, database } }, true);
+  function getOpenAccount(): OpenAccount | undefined {
+    const current = state.getState();
+    return current.status === "open" ? current.account : undefined;
+  }
+
+  async function finishRemoval(): Promise<void> {
+    const registry = await documents.read(REGISTRY_DOCUMENT, registrySchema);
+    if (registry?.removedKey) {
+      await createAccountStorage(dependencies, registry.removedKey).removeAll();
+    }
+  }
+
+  async function findAccountKey(isMatch: (user: User | null) => boolean): Promise<string | undefined> {
+    await finishRemoval();
+    for (const key of await listAccountKeys(storage)) {
+      if (isMatch(await createAccountStorage(dependencies, key).readUser())) {
+        return key;
+      }
+    }
+    return undefined;
+  }
+
+  async function activateAccount(key: string): Promise<void> {
+    const previousAccount = getOpenAccount();
+    await documents.write(REGISTRY_DOCUMENT, { activeKey: key });
+    state.setState({ status: "open", account: await openAccount(dependencies, key) }, true);
+    await previousAccount?.close();
+  }
+
+  async function deactivateAccount(
+    account: OpenAccount,
+    registry: z.output<typeof registrySchema> = {},
+  ): Promise<void> {
+    await documents.write(REGISTRY_DOCUMENT, registry);
+    await account.close();
+    state.setState({ status: "signedOut" }, true);
+  }
+
+  async function removeFromDevice(account: OpenAccount): Promise<void> {
+    await deactivateAccount(account, { removedKey: account.key });
+    await finishRemoval();
+  }
+
+  async function adoptSession({ user, refreshToken }: SessionResponse): Promise<void> {
+    const key = (await findAccountKey((storedUser) => storedUser?.id === user.id)) ?? createId();
+    const accountStorage = createAccountStorage(dependencies, key);
+    await accountStorage.writeUser(user);
+    await accountStorage.writeRefreshToken(refreshToken);
+    const account = getOpenAccount();
+    if (account?.key === key) {
+      await account.session.setUser(user);
+      account.sync.requestSync();
+    } else {
+      await activateAccount(key);
+    }
   }
 
   return {
     state,
+    removeFromDevice,
     async restoreAccount() {
       try {
-        const registry = await documents.read(REGISTRY_DOCUMENT, registrySchema);
-        if (registry) {
-          await openAccount(registry.activeKey);
+        await finishRemoval();
+        const activeKey = (await documents.read(REGISTRY_DOCUMENT, registrySchema))?.activeKey;
+        if (activeKey) {
+          state.setState({ status: "open", account: await openAccount(dependencies, activeKey) }, true);
         } else {
           state.setState({ status: "signedOut" }, true);
         }
@@ -51,9 +128,41 @@ export function createAccountManager({ storage }: Devices): AccountManager {
       }
     },
     async continueAsGuest() {
-      const activeKey = createId();
-      await documents.write(REGISTRY_DOCUMENT, { activeKey });
-      await openAccount(activeKey);
+      await activateAccount((await findAccountKey(isGuestUser)) ?? createId());
+    },
+    async signIn(body) {
+      await adoptSession(await publicApi.request("POST", "/auth/sign-in", sessionResponseSchema, { body }));
+    },
+    async resetPassword(body) {
+      await adoptSession(await publicApi.request("POST", "/auth/reset-password", sessionResponseSchema, { body }));
+    },
+    async signOut(account) {
+      if (isGuestUser(account.session.state.getState().user)) {
+        await deactivateAccount(account);
+        return;
+      }
+      // Signing out works offline too: without its token, the server's session is unusable.
+      const isConfirmedByServer = await account.api
+        .request("POST", "/auth/sign-out", okResponseSchema, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
+        .then(
+          () => true,
+          () => false,
+        );
+      if (isConfirmedByServer && (await account.sync.isEverythingOnServer())) {
+        await removeFromDevice(account);
+      } else {
+        await createAccountStorage(dependencies, account.key).removeRefreshToken();
+        await deactivateAccount(account);
+      }
+    },
+    async deleteAccount(account) {
+      // A guest without a user has never sent a record.
+      if (account.session.state.getState().user) {
+        await account.api.request("DELETE", "/me", okResponseSchema);
+      }
+      // Closed at once, or a guest's next sync would register again and restore the records.
+      await account.close();
+      await removeFromDevice(account);
     },
   };
 }

@@ -1,0 +1,33 @@
+import { Mutex } from "es-toolkit";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import type { Repositories, Storage } from "@/server/storage";
+import { createMemoryCodes, createMemorySessions, createMemoryUsers } from "./accounts";
+import { createMemoryDatabase } from "./memory-database";
+import { createMemoryCemeteries, createMemoryRecords } from "./records";
+
+/** Transactions run one at a time and do not roll back, so a rule must refuse before it writes. */
+export function createMemoryServerStorage(): Storage {
+  const database = createMemoryDatabase();
+  const transactionMutex = new Mutex();
+  const repositories: Repositories = {
+    users: createMemoryUsers(database),
+    sessions: createMemorySessions(database),
+    codes: createMemoryCodes(),
+    records: createMemoryRecords(database),
+    cemeteries: createMemoryCemeteries(database),
+  };
+  return {
+    ...repositories,
+    async runTransaction(operation) {
+      await transactionMutex.acquire();
+      try {
+        return await operation(repositories);
+      } finally {
+        transactionMutex.release();
+      }
+    },
+    createRateLimiter: (options) => new RateLimiterMemory(options),
+    checkHealth: async () => {},
+    close: async () => {},
+  };
+}

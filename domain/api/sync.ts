@@ -1,0 +1,52 @@
+import { mapValues } from "es-toolkit";
+import { z } from "zod";
+import { idSchema, type RecordBatch, recordSchemas, TABLE_NAMES, timestampSchema } from "../records";
+
+/** A page, in either direction, ends at the record that reaches one of these two limits. */
+export const MAX_PAGE_RECORD_COUNT = 2000;
+/** In UTF-16 code units of JSON. */
+export const MAX_PAGE_JSON_LENGTH = 500_000;
+/** A full page and one more record at its largest, at three bytes per code unit, with room to spare. */
+export const MAX_SYNC_BODY_BYTES = 2 * 1024 * 1024;
+
+const tableNameSchema = z.enum(TABLE_NAMES);
+
+/** Records are validated one by one afterwards, so that a refused record holds up no other. */
+export const syncRequestSchema = z.object({
+  cursor: z.int().min(0).default(0),
+  records: z.partialRecord(tableNameSchema, z.array(z.unknown())).default({}),
+});
+export type SyncRequest = z.output<typeof syncRequestSchema>;
+
+/** `index` is the record's index in the request's array for `tableName`. */
+const refusalSchema = z.object({ tableName: tableNameSchema, index: z.int(), message: z.string() });
+export type Refusal = z.output<typeof refusalSchema>;
+
+const recordBatchSchema = z.object(
+  mapValues(recordSchemas, (schema) => z.array(schema).optional()),
+) as z.ZodType<RecordBatch>;
+
+export const syncResponseSchema = z.object({
+  records: recordBatchSchema,
+  refusals: z.array(refusalSchema),
+  /** The photos in this request or response that have no file on the server. */
+  missingPhotoIds: z.array(idSchema),
+  cursor: z.int(),
+  hasMore: z.boolean(),
+  serverTime: timestampSchema,
+});
+export type SyncResponse = z.output<typeof syncResponseSchema>;
+
+/** Returns the leading `items` that fit in one page. It reads no further than that. */
+export function takePage<T>(items: Iterable<T>, getJsonLength: (item: T) => number): T[] {
+  const page: T[] = [];
+  let jsonLength = 0;
+  for (const item of items) {
+    page.push(item);
+    jsonLength += getJsonLength(item);
+    if (page.length >= MAX_PAGE_RECORD_COUNT || jsonLength >= MAX_PAGE_JSON_LENGTH) {
+      break;
+    }
+  }
+  return page;
+}

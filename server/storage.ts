@@ -1,0 +1,21 @@
+import type { IRateLimiterOptions, RateLimiterAbstract } from "rate-limiter-flexible";
+import type { CodeRepository, SessionRepository, UserRepository } from "./accounts/repositories";
+import type { CemeteryRepository } from "./cemeteries/repository";
+import type { RecordRepository } from "./sync/repository";
+
+export interface Repositories {
+  users: UserRepository;
+  sessions: SessionRepository;
+  codes: CodeRepository;
+  records: RecordRepository;
+  cemeteries: CemeteryRepository;
+}
+
+export interface Storage extends Repositories {
+  /** `operation` must use only the repositories that it is given. Transactions do not nest. */
+  runTransaction<T>(operation: (repositories: Repositories) => Promise<T>): Promise<T>;
+  createRateLimiter(options: IRateLimiterOptions): RateLimiterAbstract;
+  /** Rejects when the storage is unreachable. */
+  checkHealth(): Promise<void>;
+  close(): Promise<void>;
+}

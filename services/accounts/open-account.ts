@@ -1,0 +1,47 @@
+import { type ApiClient, createApiClient } from "@/services/api/api-client";
+import { type LocalDatabase, openLocalDatabase } from "@/services/database/local-database";
+import { requeueAllRecords } from "@/services/sync/record-sync";
+import { type AccountSync, startAccountSync } from "@/services/sync/account-sync";
+import { createAccountStorage } from "./account-storage";
+import type { AccountDependencies } from "./dependencies";
+import { openSession, type Session } from "./session";
+
+export interface OpenAccount {
+  /** Generated on this device and never changed. It prefixes the account's storage keys and photo files. */
+  readonly key: string;
+  readonly database: LocalDatabase;
+  readonly session: Session;
+  /** Sends requests as this account. A guest is registered on its first request. */
+  readonly api: ApiClient;
+  readonly sync: AccountSync;
+  /** Aborts the account's requests and waits for its background work to stop. */
+  close(): Promise<void>;
+}
+
+/** Needs no network. */
+export async function openAccount(dependencies: AccountDependencies, key: string): Promise<OpenAccount> {
+  const { storage, createId, getNowMs } = dependencies;
+  const accountStorage = createAccountStorage(dependencies, key);
+  const database = await openLocalDatabase({ storage, keyPrefix: accountStorage.keyPrefix, getNowMs });
+  const closeController = new AbortController();
+  const closeSignal = closeController.signal;
+  const session = await openSession({
+    accountStorage,
+    publicApi: createApiClient(dependencies, { closeSignal }),
+    createId,
+    onNewUser: () => requeueAllRecords(database),
+  });
+  const api = createApiClient(dependencies, { authorize: session.authorize, closeSignal });
+  const sync = startAccountSync({ ...dependencies, accountKey: key, database, api });
+  return {
+    key,
+    database,
+    session,
+    api,
+    sync,
+    close() {
+      closeController.abort();
+      return sync.stop();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import type { AccountManager } from "@/services/accounts/account-manager";
+
+/** Fetches other devices' edits while this one stays open. */
+const POLL_INTERVAL_MS = 30_000;
+
+/** Syncs the open account on reconnecting, on returning to the app, and periodically in the foreground. */
+export function startSyncTriggers(accounts: AccountManager): void {
+  function requestSync(): void {
+    const state = accounts.state.getState();
+    if (state.status === "open" && onlineManager.isOnline() && focusManager.isFocused()) {
+      state.account.sync.requestSync();
+    }
+  }
+
+  function pollUnlessBackingOff(): void {
+    const state = accounts.state.getState();
+    if (state.status === "open" && !state.account.sync.status.getState().error) {
+      requestSync();
+    }
+  }
+
+  onlineManager.subscribe(requestSync);
+  focusManager.subscribe(requestSync);
+  setInterval(pollUnlessBackingOff, POLL_INTERVAL_MS);
+}
