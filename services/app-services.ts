@@ -1,6 +1,8 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import { AppState } from "react-native";
+import { showDialog } from "@/store/dialog-store";
 import { type AccountManager, createAccountManager } from "./accounts/account-manager";
+import { REPAIR_NOTICE } from "./accounts/repair-notice";
 import { type ApiClient, createApiClient } from "./api/api-client";
 import { createId } from "./create-id";
 import type { Devices } from "./device/devices";
@@ -23,10 +25,13 @@ export function startAppServices(devices: Devices): AppServices {
   const dependencies = { ...devices, createId, getNowMs: () => Date.now(), isOnline: () => onlineManager.isOnline() };
   const accounts = createAccountManager(dependencies);
   const queryClient = new QueryClient();
-  // One account's cached responses must never be shown to the next.
-  accounts.state.subscribe((_state, previousState) => {
+  accounts.state.subscribe((state, previousState) => {
     if (previousState.status === "open") {
+      // One account's cached responses must never be shown to the next.
       queryClient.clear();
+    }
+    if (state.status === "open" && state.account.database.wasRepaired) {
+      void showDialog({ ...REPAIR_NOTICE, choices: [], cancelLabel: "OK" });
     }
   });
   startSyncTriggers(accounts);

@@ -54,6 +54,7 @@ export const passwordCredentialSchema = z.object({
   email: emailSchema,
   password: passwordSchema.min(1, "Enter your password."),
 });
+export type PasswordCredential = z.output<typeof passwordCredentialSchema>;
 
 /** A new password, with the mailed code that proves the address. */
 export const verifiedCredentialSchema = z.object({

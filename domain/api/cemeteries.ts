@@ -2,6 +2,5 @@ import { z } from "zod";
 import { cemeterySchema } from "../records";
 
 const cemeterySuggestionSchema = cemeterySchema.pick({ name: true, lat: true, lng: true, radiusM: true });
-export type CemeterySuggestion = z.output<typeof cemeterySuggestionSchema>;
 
 export const cemeterySuggestionResponseSchema = z.object({ suggestion: cemeterySuggestionSchema.nullable() });

@@ -1,5 +1,5 @@
-import type { CemeterySuggestion } from "@/domain/api/cemeteries";
 import type { Coordinates } from "@/domain/geo";
+import type { CemeterySuggestion } from "@/domain/grave";
 
 export interface CemeteryCandidate extends CemeterySuggestion {
   isPublic: boolean;

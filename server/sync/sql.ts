@@ -19,13 +19,13 @@ const getUpsertStatement = memoize((tableName: TableName) => {
   return `
     WITH account AS (
       UPDATE users SET last_sequence = last_sequence + cardinality($3::integer[]) WHERE id = $1
-      RETURNING last_sequence - cardinality($3) AS previous_sequence
+      RETURNING last_sequence - cardinality($3::integer[]) AS previous_sequence
     )
     INSERT INTO ${tableName} (owner_id, ${names.join(", ")})
     SELECT $1, ${columns.map(({ field }) => `"${field}"`).join(", ")}, unnest, previous_sequence + ordinality
     FROM account, ROWS FROM (
       json_to_recordset($2) AS (${columns.map(({ field, type }) => `"${field}" ${type}`).join(", ")}),
-      unnest($3)
+      unnest($3::integer[])
     ) WITH ORDINALITY
     ON CONFLICT (owner_id, id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(", ")}`;
 });

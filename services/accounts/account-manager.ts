@@ -14,6 +14,7 @@ import { createAccountStorage, listAccountKeys } from "./account-storage";
 import type { AccountDependencies } from "./dependencies";
 import { type OpenAccount, openAccount } from "./open-account";
 import { isGuestUser } from "./session";
+import { deleteUser } from "./user-requests";
 
 export type { OpenAccount };
 
@@ -33,10 +34,11 @@ export type AccountState =
 
 export interface AccountManager {
   readonly state: StoreApi<AccountState>;
+  getOpenAccount(): OpenAccount | undefined;
   /** Opens the account that was last active. */
   restoreAccount(): Promise<void>;
   /** Returns to this device's guest, or starts one. Needs no network. */
-  continueAsGuest(): Promise<void>;
+  continueAsGuest(): Promise<OpenAccount>;
   /** The account that was open keeps its records on this device. */
   signIn(credential: SignInRequest): Promise<void>;
   /** Also signs in. */
@@ -76,11 +78,13 @@ export function createAccountManager(dependencies: AccountDependencies): Account
     return undefined;
   }
 
-  async function activateAccount(key: string): Promise<void> {
+  async function activateAccount(key: string): Promise<OpenAccount> {
     const previousAccount = getOpenAccount();
     await documents.write(REGISTRY_DOCUMENT, { activeKey: key });
-    state.setState({ status: "open", account: await openAccount(dependencies, key) }, true);
+    const account = await openAccount(dependencies, key);
+    state.setState({ status: "open", account }, true);
     await previousAccount?.close();
+    return account;
   }
 
   async function deactivateAccount(
@@ -113,6 +117,7 @@ export function createAccountManager(dependencies: AccountDependencies): Account
 
   return {
     state,
+    getOpenAccount,
     removeFromDevice,
     async restoreAccount() {
       try {
@@ -128,7 +133,7 @@ export function createAccountManager(dependencies: AccountDependencies): Account
       }
     },
     async continueAsGuest() {
-      await activateAccount((await findAccountKey(isGuestUser)) ?? createId());
+      return activateAccount((await findAccountKey(isGuestUser)) ?? createId());
     },
     async signIn(body) {
       await adoptSession(await publicApi.request("POST", "/auth/sign-in", sessionResponseSchema, { body }));
@@ -156,12 +161,7 @@ export function createAccountManager(dependencies: AccountDependencies): Account
       }
     },
     async deleteAccount(account) {
-      // A guest without a user has never sent a record.
-      if (account.session.state.getState().user) {
-        await account.api.request("DELETE", "/me", okResponseSchema);
-      }
-      // Closed at once, or a guest's next sync would register again and restore the records.
-      await account.close();
+      await deleteUser(account);
       await removeFromDevice(account);
     },
   };

@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { sessionResponseSchema, type User } from "@/domain/api/accounts";
+import { type SessionResponse, sessionResponseSchema, type User } from "@/domain/api/accounts";
 import type { ApiClient, Authorize } from "@/services/api/api-client";
 import { ApiError, hasErrorCode } from "@/services/api/api-error";
 import type { AccountStorage } from "./account-storage";
@@ -16,6 +16,8 @@ export interface Session {
   readonly authorize: Authorize;
   readonly state: StoreApi<SessionState>;
   setUser(user: User): Promise<void>;
+  /** Turned off while a guest is deleted, or a concurrent sync would register it again and restore its records. */
+  setCanRegister(canRegister: boolean): void;
 }
 
 interface SessionOptions {
@@ -40,6 +42,7 @@ export async function openSession({
   const storedUser = await accountStorage.readUser();
   const state = createStore<SessionState>(() => ({ user: storedUser, hasEnded: false }));
   let tokenRequest: Promise<string> | undefined;
+  let canRegister = true;
 
   async function setUser(user: User): Promise<void> {
     if (!isEqual(user, state.getState().user)) {
@@ -48,27 +51,40 @@ export async function openSession({
     state.setState({ user, hasEnded: false });
   }
 
-  /** A keychain that cannot be read rejects, so only a token that is truly absent is replaced. */
-  async function getRefreshToken(isGuest: boolean): Promise<string> {
-    const storedToken = await accountStorage.readRefreshToken();
-    if (storedToken) {
-      return storedToken;
-    }
-    if (!isGuest) {
+  async function refreshSession(refreshToken: string | null): Promise<SessionResponse> {
+    if (!refreshToken) {
       throw new ApiError(401, "session_ended", "Sign in again to continue.");
     }
-    // Stored before it is sent, so that a registration whose reply is lost can be repeated.
-    const newToken = createId() + createId();
-    await accountStorage.writeRefreshToken(newToken);
-    return newToken;
+    return publicApi.request("POST", "/auth/refresh", sessionResponseSchema, { body: { refreshToken } });
   }
 
-  /** A guest cannot sign in again, so it uses the route that registers a token that the server does not know. */
+  async function registerGuest(storedToken: string | null): Promise<SessionResponse> {
+    // Stored before it is sent, so that a registration whose reply is lost can be repeated.
+    const refreshToken = storedToken ?? createId() + createId();
+    await accountStorage.writeRefreshToken(refreshToken);
+    return publicApi.request("POST", "/auth/guest", sessionResponseSchema, { body: { refreshToken } });
+  }
+
+  async function requestSession(): Promise<SessionResponse> {
+    const { user } = state.getState();
+    // A keychain that cannot be read rejects here, so only a token that is truly absent is replaced.
+    const storedToken = await accountStorage.readRefreshToken();
+    if (!user) {
+      return registerGuest(storedToken);
+    }
+    try {
+      return await refreshSession(storedToken);
+    } catch (error) {
+      // A guest cannot sign in again. Its token is lost when a backup is restored without the keychain.
+      if (user.isGuest && canRegister && hasErrorCode(error, "session_ended")) {
+        return registerGuest(storedToken);
+      }
+      throw error;
+    }
+  }
+
   async function requestAccessToken(): Promise<string> {
-    const isGuest = isGuestUser(state.getState().user);
-    const body = { refreshToken: await getRefreshToken(isGuest) };
-    const path = isGuest ? "/auth/guest" : "/auth/refresh";
-    const { user, token } = await publicApi.request("POST", path, sessionResponseSchema, { body });
+    const { user, token } = await requestSession();
     if (user.id !== state.getState().user?.id) {
       await onNewUser();
     }
@@ -91,6 +107,9 @@ export async function openSession({
   return {
     state,
     setUser,
+    setCanRegister(value) {
+      canRegister = value;
+    },
     async authorize(send) {
       const usedRequest = getAccessToken();
       try {

@@ -56,6 +56,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
   const getWaitingPhotos = (): Photo[] => listWaitingPhotos(database.records.getState());
   /** Listing the photo directory is slow on a phone, so it is skipped while no relevant record has changed. */
   let mayLackFiles = true;
+  const deletedIds = new Set<string>();
 
   function reportDefect(error: unknown): void {
     if (!(error instanceof UserFacingError)) {
@@ -98,10 +99,11 @@ export function startAccountSync(context: SyncContext): AccountSync {
   const recordTask = createRetryingTask(syncRecords, reportDefect);
   const uploadTask = createRetryingTask(uploads.uploadPending, reportDefect);
   const downloadTask = createRetryingTask(downloadFiles, reportDefect);
-  const cleanupTask = createRetryingTask(() => removeDeletedPhotoFiles(context), reportDefect);
+  const cleanupTask = createRetryingTask(() => removeDeletedPhotoFiles(context, deletedIds), reportDefect);
 
   const unsubscribe = database.records.subscribeToBatches(({ graves = [], photos = [], trips = [] }) => {
     mayLackFiles ||= graves.length + photos.length + trips.length > 0;
+    [...graves, ...photos].forEach(({ id, deletedAt }) => (deletedAt ? deletedIds.add(id) : deletedIds.delete(id)));
     if ([...graves, ...photos].some(({ deletedAt }) => deletedAt)) {
       cleanupTask.schedule(CHANGE_DELAY_MS);
     }
@@ -133,7 +135,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
     async isEverythingOnServer() {
       const files = await listPhotoFiles(context);
       const { photos } = database.records.getState();
-      const hasDraftPhoto = files.some(({ photoId }) => !photos.get(photoId) && !database.isDeleted("photos", photoId));
+      const hasDraftPhoto = files.some(({ photoId }) => !photos.get(photoId) && !deletedIds.has(photoId));
       return database.countUnsynced() === 0 && getWaitingPhotos().length === 0 && !hasDraftPhoto;
     },
     async stop() {

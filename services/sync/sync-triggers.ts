@@ -7,15 +7,13 @@ const POLL_INTERVAL_MS = 30_000;
 /** Syncs the open account on reconnecting, on returning to the app, and periodically in the foreground. */
 export function startSyncTriggers(accounts: AccountManager): void {
   function requestSync(): void {
-    const state = accounts.state.getState();
-    if (state.status === "open" && onlineManager.isOnline() && focusManager.isFocused()) {
-      state.account.sync.requestSync();
+    if (onlineManager.isOnline() && focusManager.isFocused()) {
+      accounts.getOpenAccount()?.sync.requestSync();
     }
   }
 
   function pollUnlessBackingOff(): void {
-    const state = accounts.state.getState();
-    if (state.status === "open" && !state.account.sync.status.getState().error) {
+    if (!accounts.getOpenAccount()?.sync.status.getState().error) {
       requestSync();
     }
   }

@@ -19,7 +19,7 @@ export const test = baseTest.extend({
             localStorage.setItem(key, JSON.stringify({ state, version: 0 }));
           }
         },
-        [SIMULATOR_STORAGE_KEY, simulatorState],
+        [SIMULATOR_STORAGE_KEY, { apiUrl: process.env.API_SERVER_URL, ...simulatorState }],
       );
       const page = await context.newPage();
       page.on("pageerror", (error) => consoleProblems.push(error.stack ?? String(error)));
