@@ -38,6 +38,28 @@ describe("commit", () => {
     expect(getTables().people.list()).toEqual([{ ...person, updatedAt: NOW }]);
   });
 
+  test("reports the validated share of a large commit", async () => {
+    const fractions = [];
+    const people = range(5000).map(() => buildPerson());
+    await database.commit({ save: { people } }, { onProgress: (fraction) => fractions.push(fraction) });
+    expect(fractions).toEqual([0.4, 0.8, 1]);
+  });
+
+  test("saves nothing when it is aborted during validation", async () => {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(database.commit({ save: generateRecords(2500) }, options)).rejects.toThrow("aborted");
+    await restartDatabase();
+    expect(database.countUnsynced()).toBe(0);
+  });
+
+  test("isDeleted distinguishes a deleted record from a live or unknown one", async () => {
+    const [deleted, live, unknown] = range(3).map(() => buildPerson());
+    await database.commit({ save: { people: [deleted, live] } });
+    await database.commit({ delete: { people: [deleted.id] } });
+    expect([deleted, live, unknown].map(({ id }) => database.isDeleted("people", id))).toEqual([true, false, false]);
+  });
+
   test("stamps an edit later than the edited version when the clock has not advanced", async () => {
     const person = buildPerson();
     await database.commit({ save: { people: [person] } });

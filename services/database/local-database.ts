@@ -14,6 +14,7 @@ import {
 } from "@/domain/records";
 import type { KeyValueStorage } from "@/services/device/key-value-storage";
 import { createRecordStore, type RecordStore } from "@/store/record-store";
+import { throwIfAborted } from "@/utils/abort";
 import { yieldToEventLoop } from "@/utils/event-loop";
 import type { BucketEntry } from "./bucket-format";
 import { type EntriesByTable, openBucketStorage } from "./bucket-storage";
@@ -30,6 +31,13 @@ const syncStateSchema = z.object({
 });
 type SyncState = z.output<typeof syncStateSchema>;
 
+interface CommitOptions {
+  /** An abort before the write starts rejects the commit and saves nothing. A later abort has no effect. */
+  signal?: AbortSignal;
+  /** Receives the share of the saved drafts that are validated, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 /** One account's records on this device. Each write resolves after it is persisted and visible in `records`. */
 export interface LocalDatabase {
   readonly records: RecordStore;
@@ -37,7 +45,9 @@ export interface LocalDatabase {
   /** True when opening found a corrupt bucket. The sync cursor was reset, so the server resends what it holds. */
   readonly wasRepaired: boolean;
   /** Validates and stamps a user edit. Saving a deleted record restores it. */
-  commit(transaction: Transaction): Promise<void>;
+  commit(transaction: Transaction, options?: CommitOptions): Promise<void>;
+  /** True when a tombstone is stored for `id`. */
+  isDeleted(tableName: TableName, id: string): boolean;
   /** Does not restamp the photo. */
   setUploadState(photoId: string, uploadState: UploadState): Promise<void>;
   countUnsynced(): number;
@@ -113,7 +123,11 @@ export async function openLocalDatabase({
     return uploadState ? { ...record, uploadState } : record;
   }
 
-  async function createEditEntries(tableName: TableName, transaction: Transaction): Promise<BucketEntry[]> {
+  async function createEditEntries(
+    tableName: TableName,
+    transaction: Transaction,
+    onChunkValidated: (draftCount: number) => void,
+  ): Promise<BucketEntry[]> {
     const nowMs = getNowMs() + syncState.clockOffsetMs;
     const creationTimestamp = createEditTimestamp(nowMs, undefined);
     const entries: BucketEntry<SyncedRecord | Photo>[] = [];
@@ -128,6 +142,7 @@ export async function openLocalDatabase({
         const isNewPhoto = tableName === "photos" && !stored;
         entries.push([isNewPhoto ? { ...record, uploadState: "pending" } : keepUploadState(tableName, record), false]);
       }
+      onChunkValidated(drafts.length);
     }
     for (const id of transaction.delete?.[tableName] ?? []) {
       const stored = buckets.getEntry(tableName, id)?.[0];
@@ -137,6 +152,24 @@ export async function openLocalDatabase({
       }
     }
     return entries;
+  }
+
+  async function createCommitEntries(
+    transaction: Transaction,
+    { signal, onProgress }: CommitOptions,
+  ): Promise<EntriesByTable> {
+    const totalCount = sumBy(TABLE_NAMES, (name) => transaction.save?.[name]?.length ?? 0);
+    const entriesByTable: EntriesByTable = {};
+    let validatedCount = 0;
+    for (const name of TABLE_NAMES) {
+      entriesByTable[name] = await createEditEntries(name, transaction, (draftCount) => {
+        validatedCount += draftCount;
+        onProgress?.(validatedCount / totalCount);
+        throwIfAborted(signal);
+      });
+    }
+    throwIfAborted(signal);
+    return entriesByTable;
   }
 
   function createServerEntries(tableName: TableName, serverRecords: readonly SyncedRecord[]): BucketEntry[] {
@@ -154,14 +187,8 @@ export async function openLocalDatabase({
     records,
     documents,
     wasRepaired,
-    commit: (transaction) =>
-      writeExclusively(async () => {
-        const entriesByTable: EntriesByTable = {};
-        for (const name of TABLE_NAMES) {
-          entriesByTable[name] = await createEditEntries(name, transaction);
-        }
-        return entriesByTable;
-      }),
+    commit: (transaction, options = {}) => writeExclusively(() => createCommitEntries(transaction, options)),
+    isDeleted: (tableName, id) => buckets.getEntry(tableName, id)?.[0].deletedAt !== undefined,
     setUploadState: (photoId, uploadState) =>
       writeExclusively(() => {
         const [photo, isSynced = false] = buckets.getEntry("photos", photoId) ?? [];
