@@ -1,3 +1,5 @@
+import { listLinkedSiblingIds } from "@/domain/family/siblings";
+
 /** Lines of different families, and a line and a card that it does not end on, stay at least this far apart. */
 const MIN_DISTANCE = 0.01;
 
@@ -94,7 +96,7 @@ export function listFalseLinks({ cards, links }, family) {
     const relativeIds = {
       child: () => listRelativeIds("children"),
       spouse: () => listRelativeIds("spouses"),
-      sibling: () => listRelativeIds("explicitSiblings"),
+      sibling: () => listLinkedSiblingIds(family, source.personId),
       partner: () => listIds(family, listRelativeIds("children"), "parents"),
     }[kind]();
     return relativeIds.includes(target.personId);

@@ -85,6 +85,12 @@ export function getRightX(card: ChartCard): number {
   return card.x + card.width;
 }
 
+export function shiftCards(cards: readonly ChartCard[], distance: number): void {
+  for (const card of cards) {
+    card.x += distance;
+  }
+}
+
 /** Positions `cards` from left to right as partners, and returns the right edge of the last. */
 export function arrangePartners(cards: readonly ChartCard[], startX = 0): number {
   let x = startX;

@@ -1,3 +1,4 @@
+import { listLinkedSiblingIds } from "../siblings";
 import { addCard, arrangePartners, type Chart, type ChartCard } from "./chart";
 import type { ParentRow } from "./parent-row";
 import { compareBirthDates } from "./partnerships";
@@ -6,11 +7,10 @@ import { COUPLE_GAP, FAMILY_GAP, SIBLING_GAP } from "./spacing";
 /** Adds the explicit siblings of `focus` who are under none of their parents. A bracket joins them to the focus. */
 export function addBracketSiblings(chart: Chart, focus: ChartCard): ChartCard[] {
   const addedIds = new Set(chart.cards.filter((card) => card.role === "sibling").map((card) => card.personId));
-  return chart.family
-    .getRelatives(focus.personId)
-    .explicitSiblings.filter(({ personId }) => !addedIds.has(personId))
-    .sort((left, right) => compareBirthDates(chart.family, left.personId, right.personId))
-    .map(({ personId }) => addCard(chart, { personId }, "sibling", focus));
+  return listLinkedSiblingIds(chart.family, focus.personId)
+    .filter((personId) => !addedIds.has(personId))
+    .sort((leftId, rightId) => compareBirthDates(chart.family, leftId, rightId))
+    .map((personId) => addCard(chart, { personId }, "sibling", focus));
 }
 
 interface FocusRow {

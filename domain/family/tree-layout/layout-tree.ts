@@ -1,7 +1,8 @@
+import { minBy } from "es-toolkit";
 import type { Family } from "../graph";
 import { addAncestors } from "./ancestors";
 import { annotateCards } from "./annotate-cards";
-import { addCard, type Block, type Chart, type ChartCard, getAnchorX, getCenterX } from "./chart";
+import { addCard, type Block, type Chart, type ChartCard, getAnchorX, getCenterX, shiftCards } from "./chart";
 import { addDescendants, addPartners } from "./descendants";
 import { addBracketSiblings, arrangeFocusRow } from "./focus-row";
 import { addParentRow, type ParentRow } from "./parent-row";
@@ -16,12 +17,27 @@ interface TreeOptions extends TreeDepth {
   readonly cardSize?: Size;
 }
 
+const MAX_CHILD_OFFSET_IN_CARDS = 1.5;
 const EMPTY_LAYOUT: TreeLayout = { cards: [], links: [], slots: [], bounds: { x: 0, y: 0, width: 0, height: 0 } };
 
 /** Returns the x in `parentRow` that goes directly above the focus, so the parents are in view on a narrow screen. */
 function getParentsCenterX({ unions }: ParentRow, focus: ChartCard): number {
   const anchorXs = unions.filter(({ children }) => children.at(0)?.card === focus).map(getAnchorX);
   return (anchorXs[0] + anchorXs[anchorXs.length - 1]) / 2;
+}
+
+/** Wide branches can push every child off a narrow screen. The nearest child then moves below the focus. */
+function bringChildIntoView({ cards }: Chart, focus: ChartCard): void {
+  const offsets = cards
+    .filter((card) => card.role === "child" && card.generation === 1)
+    .map((card) => card.x - focus.x);
+  const offset = minBy(offsets, Math.abs) ?? 0;
+  if (Math.abs(offset) > MAX_CHILD_OFFSET_IN_CARDS * focus.width) {
+    shiftCards(
+      cards.filter((card) => card.generation > 0),
+      -offset,
+    );
+  }
 }
 
 function getBounds(rectangles: readonly Rectangle[]): Rectangle {
@@ -56,15 +72,13 @@ export function layoutTree(
 
   arrangeFocusRow(chart, { focus, focusCards: focusBlock.cards, bracketSiblings, parentRow });
   positionBranches(focusBlock.branches, focusBlock.cards[0].x);
+  bringChildIntoView(chart, focus);
   if (parentRow.cards.length > 0) {
     const parentBlock: Block = { cards: parentRow.cards, branches: [], offset: -getParentsCenterX(parentRow, focus) };
     addAncestors(chart, focus, parentBlock, up);
     positionBranches([parentBlock], getCenterX(focus));
   }
-  const originX = getCenterX(focus);
-  for (const card of chart.cards) {
-    card.x -= originX;
-  }
+  shiftCards(chart.cards, -getCenterX(focus));
 
   annotateCards(chart);
   const links = routeLinks(chart, focus, bracketSiblings);

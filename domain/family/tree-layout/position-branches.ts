@@ -1,4 +1,4 @@
-import { type Block, getRightX } from "./chart";
+import { type Block, getRightX, shiftCards } from "./chart";
 import { FAMILY_GAP, SIBLING_GAP } from "./spacing";
 
 /** The left and right edge of each row of a subtree, from its root outward. */
@@ -51,9 +51,7 @@ function packBranches(branches: readonly Block[]): Contour {
 function applyOffsets(branches: readonly Block[], originX: number): void {
   for (const branch of branches) {
     const branchX = originX + branch.offset;
-    for (const card of branch.cards) {
-      card.x += branchX;
-    }
+    shiftCards(branch.cards, branchX);
     applyOffsets(branch.branches, branchX);
   }
 }

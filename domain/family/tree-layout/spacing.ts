@@ -1,11 +1,11 @@
 import type { Size } from "./types";
 
-export const DEFAULT_CARD_SIZE: Size = { width: 108, height: 80 };
+export const DEFAULT_CARD_SIZE: Size = { width: 104, height: 86 };
 
 /** Horizontal gaps between cards. */
 export const SIBLING_GAP = 12;
-export const COUPLE_GAP = 20;
-export const FAMILY_GAP = 28;
+export const COUPLE_GAP = 16;
+export const FAMILY_GAP = 24;
 
 /** The space that horizontal lines leave above and below a row, for the "+N" badges. */
 export const ROW_CLEARANCE = 26;

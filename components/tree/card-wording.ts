@@ -1,0 +1,37 @@
+import { upperFirst } from "es-toolkit";
+import type { Family } from "@/domain/family";
+import { MAX_BRANCH_COUNT, type TreeCard } from "@/domain/family/tree-layout";
+import { formatPersonName } from "@/domain/person-name";
+import { formatCount } from "@/domain/text";
+
+function formatRole({ role, nature }: TreeCard): string {
+  if (nature === "step") {
+    return `step${role}`;
+  }
+  const adjective = nature === "adoptive" && role !== "parent" ? "adopted" : nature;
+  return adjective ? `${adjective} ${role}` : role;
+}
+
+/** Returns the last line of a card. What the lines cannot show takes precedence over the kinship to "me". */
+export function formatCardCaption(card: TreeCard, kinship: string | null): string {
+  if (card.isRepeat) {
+    return "Shown again";
+  }
+  return upperFirst(card.nature ? formatRole(card) : (kinship ?? ""));
+}
+
+/** Says what the lines show, for screen readers: "parent of Ana Reyes". */
+export function describeCardRole(family: Family, card: TreeCard): string {
+  const relative = family.getPerson(card.relativeId);
+  return card.role === "focus" || !relative
+    ? "centre of the tree"
+    : `${formatRole(card)} of ${formatPersonName(relative)}`;
+}
+
+export function formatBranchCount(count: number): string {
+  return count > MAX_BRANCH_COUNT ? `${MAX_BRANCH_COUNT}+` : `+${count}`;
+}
+
+export function describeBranchCount(count: number, noun: "ancestor" | "descendant"): string {
+  return count > MAX_BRANCH_COUNT ? `over ${MAX_BRANCH_COUNT} more ${noun}s` : formatCount(count, `more ${noun}`);
+}
