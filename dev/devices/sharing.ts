@@ -18,9 +18,7 @@ export const browserSharing: Sharing = {
       input.addEventListener("change", () => {
         const file = input.files?.[0];
         resolve(
-          file
-            ? { name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
-            : null,
+          file ? { sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) } : null,
         );
       });
       input.click();

@@ -1,7 +1,8 @@
+/** It has no name, because Android identifies a picked document only by an opaque content URI. */
 export interface PickedFile {
-  name: string;
+  /** Zero when the document provider does not report a size. */
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
+  readBytes(): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 /** Exchanges links and files with other apps. */

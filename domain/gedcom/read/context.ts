@@ -1,7 +1,9 @@
+import { memoize } from "es-toolkit";
 import { sanitizeText } from "../../records";
 import { SYSTEM_ID } from "../conventions";
 import type { GedcomWarning, GedcomWarningKind } from "../types";
 import { decodeAnsel } from "./ansel";
+import { parseGedcomDate } from "./dates";
 import { findChild, type GedcomNode, getChildValue } from "./node";
 
 /** Matches anything but printable ASCII without "@". Most values have no match and need no conversion. */
@@ -11,6 +13,8 @@ const SPECIAL_CHARACTER = /[^ -?A-~]/;
 export class ReadContext {
   /** Candlewalk's own values are read verbatim, so that an export reads back unchanged. */
   isOwnExport = false;
+  /** Memoized per file, because the same years and dates recur. */
+  readonly parseDate = memoize(parseGedcomDate);
   /** GEDCOM 5.5 doubles every "@". GEDCOM 7 doubles only one that starts a line. */
   private escapedAtSign = /@@/g;
   private readonly warningCounts = new Map<GedcomWarningKind, number>();
@@ -41,8 +45,12 @@ export class ReadContext {
 
   /** Like `readText`, for a name, date or place: whitespace is collapsed and accents are composed. */
   readLine(node: GedcomNode | undefined): string {
+    const value = node === undefined ? "" : node.value.trim();
+    if (!SPECIAL_CHARACTER.test(value) && !value.includes("  ")) {
+      return value;
+    }
     const text = this.readText(node);
-    return this.isOwnExport || !/ {2}|[^ -~]/.test(text) ? text : text.replace(/\s+/g, " ").normalize("NFC");
+    return this.isOwnExport ? text : text.replace(/\s{2,}|[^\S ]/g, " ").normalize("NFC");
   }
 
   addWarning(kind: GedcomWarningKind, count = 1): void {

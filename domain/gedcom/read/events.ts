@@ -1,7 +1,6 @@
 import { parseCoordinates } from "../../geo";
 import { MAX_PLACE_LENGTH } from "../../records";
 import type { ReadContext } from "./context";
-import { parseGedcomDate } from "./dates";
 import { addFactLine, fitField, type IndividualDraft } from "./individual-draft";
 import { findChild, type GedcomNode, getChildValue } from "./node";
 
@@ -110,7 +109,7 @@ export function readLifeEvent(
   const { person } = draft;
   const { description, date, place, address } = readEventDetails(node, fields.label, draft, context);
   if (date !== "") {
-    const lifeDate = parseGedcomDate(date);
+    const lifeDate = context.parseDate(date);
     if (lifeDate && person[fields.date] === undefined) {
       person[fields.date] = lifeDate.date;
       if (lifeDate.qualifier) {

@@ -50,7 +50,8 @@ export function readFamily(record: GedcomNode, context: ReadContext): FamilyDraf
       family.noteNodes.push(node);
     } else if (isNeverMarriedMarker(node)) {
       family.isMarried = false;
-    } else {
+    } else if (node.tag !== "MARR" || node.children.length > 0) {
+      // A marriage without details is fully kept by the spouse relation.
       countOmission(node, "omittedFamilyFact", context);
     }
   }

@@ -1,5 +1,5 @@
+import { uniq } from "es-toolkit";
 import { MAX_NOTES_LENGTH, sanitizeText } from "../../records";
-import { assertWithinLimit, MAX_TOTAL_NOTES_LENGTH } from "../limits";
 import type { ReadContext } from "./context";
 import { convertHtmlToText, isHtml } from "./html";
 import { type IndividualDraft, truncateText } from "./individual-draft";
@@ -25,26 +25,25 @@ function resolveNote(node: GedcomNode, sharedNotes: ReadonlyMap<string, string>,
   return sharedNotes.get(pointer) ?? "";
 }
 
-/** Sets each person's `notes`. The fact lines come first, so that truncation does not remove them. */
+/** Sets the person's `notes`. The fact lines come first, so that truncation does not remove them. */
 export function assignNotes(
-  drafts: readonly IndividualDraft[],
+  { person, factLines, noteNodes }: IndividualDraft,
   sharedNotes: ReadonlyMap<string, string>,
   context: ReadContext,
 ): void {
-  let totalLength = 0;
-  for (const { person, factLines, noteNodes } of drafts) {
-    let notes = factLines.join("\n");
-    if (noteNodes.length > 0) {
-      const paragraphs = new Set([notes, ...noteNodes.map((node) => resolveNote(node, sharedNotes, context))]);
-      notes = Array.from(paragraphs).filter(Boolean).join("\n\n");
-      totalLength += notes.length;
-      assertWithinLimit(totalLength, MAX_TOTAL_NOTES_LENGTH, "characters of notes");
+  if (factLines.length === 0 && noteNodes.length === 0) {
+    return;
+  }
+  let notes = factLines.join("\n");
+  for (const paragraph of uniq(noteNodes.map((node) => resolveNote(node, sharedNotes, context)))) {
+    if (paragraph !== "" && notes.length <= MAX_NOTES_LENGTH) {
+      notes = notes === "" ? paragraph : `${notes}\n\n${paragraph}`;
     }
-    if (notes.length > MAX_NOTES_LENGTH) {
-      context.addWarning("truncatedNotes");
-      person.notes = truncateText(notes, MAX_NOTES_LENGTH);
-    } else if (notes !== "") {
-      person.notes = notes;
-    }
+  }
+  if (notes.length > MAX_NOTES_LENGTH) {
+    context.addWarning("truncatedNotes");
+    person.notes = truncateText(notes, MAX_NOTES_LENGTH);
+  } else if (notes !== "") {
+    person.notes = notes;
   }
 }

@@ -1,6 +1,13 @@
 import type { FamilyMember } from "../../family";
 import { PERSON_ID_TAG } from "../conventions";
-import { assertGedcomSize, assertWithinLimit, MAX_GEDCOM_PEOPLE, MAX_GEDCOM_RELATIONS } from "../limits";
+import {
+  assertGedcomSize,
+  assertWithinLimit,
+  MAX_GEDCOM_PEOPLE,
+  MAX_GEDCOM_RELATIONS,
+  MAX_TOTAL_NOTES_LENGTH,
+} from "../limits";
+import { forEachInChunks, type ProgressHandler, scaleProgress } from "../progress";
 import type { Burial, GedcomContents } from "../types";
 import { ReadContext } from "./context";
 import { ANSEL, decodeChunks, readDeclaredEncoding } from "./encoding";
@@ -11,7 +18,9 @@ import type { IndividualDraft } from "./individual-draft";
 import { findChild, type GedcomNode } from "./node";
 import { assignNotes, readNoteText } from "./notes";
 import { createRecordParser } from "./record-parser";
-import { createRelations } from "./relations";
+import { createRelationBuilder } from "./relations";
+
+const PARSING_SHARE = 0.8;
 
 /** The records that are read so far. The first three maps are keyed by xref and keep the file's order. */
 interface RecordIndex {
@@ -83,15 +92,33 @@ function listBurials(people: readonly FamilyMember[]): Burial[] {
     }));
 }
 
-function resolveRecords(index: RecordIndex, newId: () => string, context: ReadContext): GedcomContents {
+/** Resolves the pointers between the records, which is possible only after the last one is read. */
+async function resolveRecords(
+  index: RecordIndex,
+  newId: () => string,
+  context: ReadContext,
+  onProgress: ProgressHandler | undefined,
+): Promise<GedcomContents> {
   const individuals = Array.from(index.individuals.values());
   const families = Array.from(index.families.values());
-  families.forEach((family) => linkMembers(family, index.individuals, context));
-  individuals.forEach((individual) => linkFamilies(individual, index.families, context));
-  families.forEach(shareFamilyNotes);
-  assignNotes(individuals, index.sharedNotes, context);
-  individuals.forEach((individual) => assignBurialPosition(individual, index.mapNodesByPlace));
-  const relations = createRelations(families, newId, context);
+  const { addFamily, relations } = createRelationBuilder(newId, context);
+  let totalNotesLength = 0;
+  await forEachInChunks(families, scaleProgress(onProgress, 0, 0.25), (family) =>
+    linkMembers(family, index.individuals, context),
+  );
+  await forEachInChunks(individuals, scaleProgress(onProgress, 0.25, 0.5), (individual) =>
+    linkFamilies(individual, index.families, context),
+  );
+  await forEachInChunks(families, scaleProgress(onProgress, 0.5, 0.75), (family) => {
+    addFamily(family);
+    shareFamilyNotes(family);
+  });
+  await forEachInChunks(individuals, scaleProgress(onProgress, 0.75, 1), (individual) => {
+    assignBurialPosition(individual, index.mapNodesByPlace);
+    assignNotes(individual, index.sharedNotes, context);
+    totalNotesLength += individual.person.notes?.length ?? 0;
+    assertWithinLimit(totalNotesLength, MAX_TOTAL_NOTES_LENGTH, "characters of notes");
+  });
   if (!index.hasTrailer) {
     context.addWarning("missingTrailer");
   }
@@ -102,12 +129,12 @@ function resolveRecords(index: RecordIndex, newId: () => string, context: ReadCo
 
 /**
  * Reads a GEDCOM 5.5, 5.5.1 or 7 file into record drafts. Rejects with a `UserFacingError` when `bytes` is another kind
- * of file or exceeds a limit. `onProgress` is awaited after each chunk, so it can yield to the UI or throw to cancel.
+ * of file or exceeds a limit.
  */
 export async function readGedcom(
   bytes: Uint8Array,
   newId: () => string,
-  onProgress?: (fraction: number) => void | Promise<void>,
+  onProgress?: ProgressHandler,
 ): Promise<GedcomContents> {
   assertGedcomSize(bytes.length);
   const encoding = readDeclaredEncoding(bytes);
@@ -126,8 +153,8 @@ export async function readGedcom(
   });
   for (const { text, progress } of decodeChunks(bytes, encoding)) {
     parser.write(text);
-    await onProgress?.(progress);
+    await onProgress?.(progress * PARSING_SHARE);
   }
   parser.end();
-  return resolveRecords(index, newId, context);
+  return resolveRecords(index, newId, context, scaleProgress(onProgress, PARSING_SHARE, 1));
 }

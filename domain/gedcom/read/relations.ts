@@ -7,12 +7,13 @@ import type { FamilyDraft } from "./families";
 import type { IndividualDraft } from "./individual-draft";
 import { type ChildLink, type ParentRole, resolvePedigree } from "./pedigree";
 
-/** Returns one relation per pair of people and kind, however many families repeat it. */
-export function createRelations(
-  families: readonly FamilyDraft[],
-  newId: () => string,
-  context: ReadContext,
-): FamilyRelation[] {
+interface RelationBuilder {
+  /** Holds one relation per pair of people and kind, however many families repeat it. */
+  readonly relations: FamilyRelation[];
+  addFamily(family: FamilyDraft): void;
+}
+
+export function createRelationBuilder(newId: () => string, context: ReadContext): RelationBuilder {
   const relations: FamilyRelation[] = [];
   const relationsByPair: Record<Relation["kind"], Map<number, FamilyRelation>> = {
     parent: new Map(),
@@ -70,7 +71,7 @@ export function createRelations(
     sources.forEach((from, index) => siblings.slice(index + 1).forEach((to) => addRelation("sibling", from, to)));
   }
 
-  for (const { husband, wife, children, isMarried } of families) {
+  function addFamily({ husband, wife, children, isMarried }: FamilyDraft): void {
     if (husband && wife && isMarried) {
       addRelation("spouse", husband, wife);
     } else if (husband && wife && children.size === 0) {
@@ -88,5 +89,6 @@ export function createRelations(
     });
     assertWithinLimit(relations.length, MAX_GEDCOM_RELATIONS, "family links");
   }
-  return relations;
+
+  return { relations, addFamily };
 }

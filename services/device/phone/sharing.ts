@@ -14,7 +14,9 @@ export const phoneSharing: Sharing = {
     await shareAsync(file.uri, { mimeType });
   },
   async pickFile() {
-    const { result: file } = await File.pickFileAsync({});
-    return file && { name: file.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    // Neither iOS nor Android has a system type for .ged files, so any narrower filter would disable them.
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ["*/*"] });
+    // `size` is typed as a number, but both native modules return null when they cannot read it.
+    return file && { sizeBytes: file.size ?? 0, readBytes: () => file.bytes() };
   },
 };

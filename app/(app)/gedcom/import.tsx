@@ -1,0 +1,1 @@
+export { GedcomImportScreen as default } from "@/components/gedcom/gedcom-import-screen";
