@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { ListRow, RowGroup, Section } from "@/components/ui";
-import { hasOtherText, indexRecordedPeople, type Inscription, subtractPeople } from "@/domain/inscription";
+import { findRecordedPerson, hasOtherText, type Inscription, subtractPeople } from "@/domain/inscription";
 import { formatLifespan } from "@/domain/life-date";
 import { formatPersonName } from "@/domain/person-name";
 import type { Draft, Person } from "@/domain/records";
 import { joinDetails } from "@/domain/text";
-import { useTable } from "@/hooks/use-records";
+import { usePeopleDirectory } from "@/hooks/use-people-directory";
 import { createId } from "@/services/create-id";
 import { OtherTextSheet } from "./other-text-sheet";
 
@@ -17,7 +17,7 @@ interface SuggestionListProps {
 
 /** Offers each person of `inscription` who is not in `people`, or the recorded person who matches. */
 export function SuggestionList({ inscription, people, onAddPerson }: SuggestionListProps): ReactElement | null {
-  const findRecordedPerson = indexRecordedPeople(useTable("people").list());
+  const directory = usePeopleDirectory();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const missingPeople = subtractPeople(inscription.people, people);
   const offersOtherText = hasOtherText(inscription, [...people, ...missingPeople]);
@@ -29,7 +29,7 @@ export function SuggestionList({ inscription, people, onAddPerson }: SuggestionL
     <Section title="Read from the headstone">
       <RowGroup>
         {missingPeople.map((inscribed) => {
-          const recorded = findRecordedPerson(inscribed);
+          const recorded = findRecordedPerson(inscribed, directory.search);
           return (
             <ListRow
               key={joinDetails(formatPersonName(inscribed), formatLifespan(inscribed))}

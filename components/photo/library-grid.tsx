@@ -1,64 +1,106 @@
 import { FlashList } from "@shopify/flash-list";
 import { format } from "date-fns/format";
-import { Image } from "expo-image";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Button, Icon, LoadingView, Notice, PressTarget, StatusView } from "@/components/ui";
+import { chunk, differenceBy, groupBy, unionBy } from "es-toolkit";
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { AppText, Button, LoadingView, Notice, StatusView } from "@/components/ui";
 import { useDevices } from "@/hooks/use-app-services";
 import { usePhotoLibrary } from "@/hooks/use-photo-library";
 import type { LibraryAsset } from "@/services/device/photo-library";
-import { mergeClassNames } from "@/utils/class-names";
+import { LibraryTile, TILE_COLUMN_COUNT } from "./library-tile";
 import { PermissionDeniedView } from "./permission-denied-view";
 
-interface LibraryTileProps {
-  asset: LibraryAsset;
-  isSelected: boolean;
-  onPress: () => void;
+/** A heading has all loaded assets of its day. */
+interface GridRow {
+  type: "heading" | "tiles";
+  assets: LibraryAsset[];
 }
 
-function LibraryTile({ asset, isSelected, onPress }: LibraryTileProps): ReactElement {
-  const label =
-    asset.takenAtMs === null ? "Undated photo" : `Photo from ${format(asset.takenAtMs, "d MMMM yyyy, HH:mm")}`;
+const getAssetId = (asset: LibraryAsset): string => asset.id;
+
+function getDayKey({ takenAtMs }: LibraryAsset): string {
+  return takenAtMs === null ? "undated" : new Date(takenAtMs).toDateString();
+}
+
+function createGridRows(assets: readonly LibraryAsset[]): GridRow[] {
+  return Object.values(groupBy(assets, getDayKey)).flatMap((dayAssets): GridRow[] => [
+    { type: "heading", assets: dayAssets },
+    ...chunk(dayAssets, TILE_COLUMN_COUNT).map((rowAssets): GridRow => ({ type: "tiles", assets: rowAssets })),
+  ]);
+}
+
+interface DayHeadingProps {
+  takenAtMs: number | null;
+  isSelected: boolean;
+  onToggle: () => unknown;
+}
+
+function DayHeading({ takenAtMs, isSelected, onToggle }: DayHeadingProps): ReactElement {
+  const title = takenAtMs === null ? "No date" : format(takenAtMs, "d MMMM yyyy");
+  const actionLabel = isSelected ? "Clear" : "Select all";
   return (
-    <PressTarget
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isSelected}
-      className="m-0.5 aspect-square overflow-hidden rounded-lg bg-fill"
-      onPress={onPress}
-    >
-      <Image
-        source={{ uri: asset.uri }}
-        accessibilityLabel=""
-        recyclingKey={asset.id}
-        style={StyleSheet.absoluteFill}
+    <View className="flex-row items-center pl-1">
+      <AppText role="heading" aria-level={2} variant="label" className="flex-1">
+        {title}
+      </AppText>
+      <Button
+        label={actionLabel}
+        aria-label={`${actionLabel}: ${title}`}
+        variant="plain"
+        size="small"
+        className="min-w-11 px-1"
+        onPress={onToggle}
       />
-      <View
-        className={mergeClassNames(
-          "absolute right-1.5 bottom-1.5 size-7 items-center justify-center rounded-full border-2 border-white",
-          isSelected ? "bg-accent" : "bg-black/30",
-        )}
-      >
-        {isSelected && <Icon name="check" size={16} color="on-accent" />}
-      </View>
-    </PressTarget>
+    </View>
   );
 }
 
 interface LibraryGridProps {
   selectedAssets: readonly LibraryAsset[];
+  isImported?: (asset: LibraryAsset) => boolean;
   onChange: (selectedAssets: LibraryAsset[]) => void;
 }
 
 /** A paged multi-select grid. The system picker is not used because Android's removes GPS data. */
-export function LibraryGrid({ selectedAssets, onChange }: LibraryGridProps): ReactElement {
+export function LibraryGrid({ selectedAssets, isImported, onChange }: LibraryGridProps): ReactElement {
   const { photoLibrary } = useDevices();
-  const { permission, assets, hasError, loadNextPage, reloadAssets } = usePhotoLibrary();
-  const selectedIds = new Set(selectedAssets.map((asset) => asset.id));
+  const { permission, assets, hasError, loadNextPage, loadMatchingAssets, reloadAssets } = usePhotoLibrary();
+  const rows = useMemo(() => createGridRows(assets ?? []), [assets]);
+  const selectedIds = new Set(selectedAssets.map(getAssetId));
+  const isSelected = (asset: LibraryAsset): boolean => selectedIds.has(asset.id);
 
-  function toggleAsset(asset: LibraryAsset): void {
+  function toggleAssets(toggledAssets: readonly LibraryAsset[]): void {
     onChange(
-      selectedIds.has(asset.id) ? selectedAssets.filter(({ id }) => id !== asset.id) : [...selectedAssets, asset],
+      toggledAssets.every(isSelected)
+        ? differenceBy(selectedAssets, toggledAssets, getAssetId)
+        : unionBy(selectedAssets, toggledAssets, getAssetId),
+    );
+  }
+
+  function renderRow({ item: row }: { item: GridRow }): ReactElement {
+    if (row.type === "heading") {
+      const dayKey = getDayKey(row.assets[0]);
+      return (
+        <DayHeading
+          takenAtMs={row.assets[0].takenAtMs}
+          isSelected={row.assets.every(isSelected)}
+          onToggle={() => loadMatchingAssets((asset) => getDayKey(asset) === dayKey).then(toggleAssets)}
+        />
+      );
+    }
+    return (
+      <View className="flex-row">
+        {row.assets.map((asset, columnIndex) => (
+          <View key={columnIndex} style={{ width: `${100 / TILE_COLUMN_COUNT}%` }}>
+            <LibraryTile
+              photo={asset}
+              caption={isImported?.(asset) ? "Imported" : undefined}
+              isSelected={isSelected(asset)}
+              onPress={() => toggleAssets([asset])}
+            />
+          </View>
+        ))}
+      </View>
     );
   }
 
@@ -89,12 +131,10 @@ export function LibraryGrid({ selectedAssets, onChange }: LibraryGridProps): Rea
         />
       )}
       <FlashList
-        data={assets}
-        numColumns={3}
-        keyExtractor={(asset) => asset.id}
-        renderItem={({ item }) => (
-          <LibraryTile asset={item} isSelected={selectedIds.has(item.id)} onPress={() => toggleAsset(item)} />
-        )}
+        data={rows}
+        keyExtractor={(row) => `${row.type} ${row.assets[0].id}`}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
         ListEmptyComponent={
           <StatusView icon="photos" title="No photos here" message="Photos in your phone's library will appear here." />
         }

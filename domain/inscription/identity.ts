@@ -1,4 +1,5 @@
 import { isSubset, maxBy, zip } from "es-toolkit";
+import { splitWords } from "../people-search";
 import { foldText } from "../text";
 import type { InscribedPerson, Inscription } from "./read-inscription";
 
@@ -26,10 +27,10 @@ export function compareIdentities(
  * Removes from `inscribedPeople` the closest reading of each of `knownPeople`. A reading matches when no field conflicts,
  * or when one misread field is outweighed by the other three. Each known person removes one reading, which keeps twins.
  */
-export function subtractPeople(
-  inscribedPeople: readonly InscribedPerson[],
+export function subtractPeople<T extends InscribedPerson>(
+  inscribedPeople: readonly T[],
   knownPeople: readonly InscribedPerson[],
-): InscribedPerson[] {
+): T[] {
   let remainingPeople = [...inscribedPeople];
   for (const knownPerson of knownPeople) {
     const matches = remainingPeople
@@ -43,10 +44,6 @@ export function subtractPeople(
 
 /** True when `inscription` has a name, and some name or year on it belongs to none of `people`. */
 export function hasOtherText({ names, years }: Inscription, people: readonly InscribedPerson[]): boolean {
-  const splitWords = (texts: readonly (string | number | undefined)[]): string[] =>
-    foldText(texts.join(" ")).split(" ");
-  const knownWords = splitWords(
-    people.flatMap((person) => [person.givenName, person.birthName, ...getIdentityFields(person)]),
-  );
-  return names.length > 0 && !isSubset(knownWords, splitWords([...names, ...years]));
+  const knownTexts = people.flatMap((person) => [person.givenName, person.birthName, ...getIdentityFields(person)]);
+  return names.length > 0 && !isSubset(splitWords(knownTexts.join(" ")), splitWords([...names, ...years].join(" ")));
 }

@@ -3,9 +3,8 @@ import type { Draft, Photo } from "@/domain/records";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { createId } from "@/services/create-id";
 import { throwStorageError } from "@/services/database/storage-error";
-import type { PhotoFiles } from "@/services/device/photo-files";
+import type { PhotoFiles, TemporaryJpeg } from "@/services/device/photo-files";
 import { getPhotoFileName, PHOTO_SIZES } from "./photo-file-name";
-import { resizeImage } from "./resize-image";
 
 const FULL_MAX_EDGE = 2048;
 const THUMBNAIL_MAX_EDGE = 320;
@@ -20,17 +19,33 @@ export interface PhotoSource {
 /** A photo whose files exist but that is not attached to a grave or a favor yet. */
 export type StoredPhoto = Omit<Draft<Photo>, "graveId" | "sortIndex" | "uploadState">;
 
+export class UnreadablePhotoError extends UserFacingError {}
+
 function throwUnreadablePhoto(cause: unknown): never {
-  throw new UserFacingError("This photo could not be read. Try another one.", { cause });
+  throw new UnreadablePhotoError("This photo could not be read. Try another one.", { cause });
 }
 
-/** Writes the full-size and thumbnail files for `source`. */
+async function savePhotoFiles(files: PhotoFiles, accountKey: string, id: string, full: TemporaryJpeg): Promise<void> {
+  const temporaryUris = [full.uri];
+  try {
+    const thumbnail = await files.createTemporaryJpeg(full.uri, THUMBNAIL_MAX_EDGE);
+    temporaryUris.push(thumbnail.uri);
+    await files.save(getPhotoFileName(accountKey, id, "thumbnail"), thumbnail.uri);
+    await files.save(getPhotoFileName(accountKey, id, "full"), full.uri);
+  } catch (error) {
+    await Promise.allSettled([
+      ...temporaryUris.map((uri) => files.removeTemporaryFile(uri)),
+      removePhotoFiles(files, accountKey, [id]),
+    ]);
+    throwStorageError(error);
+  }
+}
+
+/** Writes the full-size and thumbnail files for `source`. A failure leaves no file. */
 export async function storePhoto(files: PhotoFiles, accountKey: string, source: PhotoSource): Promise<StoredPhoto> {
   const id = createId();
-  const full = await resizeImage(source.uri, FULL_MAX_EDGE).catch(throwUnreadablePhoto);
-  const thumbnail = await resizeImage(full.uri, THUMBNAIL_MAX_EDGE).catch(throwUnreadablePhoto);
-  await files.save(getPhotoFileName(accountKey, id, "thumbnail"), thumbnail.uri).catch(throwStorageError);
-  await files.save(getPhotoFileName(accountKey, id, "full"), full.uri).catch(throwStorageError);
+  const full = await files.createTemporaryJpeg(source.uri, FULL_MAX_EDGE).catch(throwUnreadablePhoto);
+  await savePhotoFiles(files, accountKey, id, full);
   return {
     id,
     width: full.width,

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { resizeImage } from "@/services/photos/resize-image";
 import type { PhotoFiles } from "../photo-files";
+import { resizeImage } from "./resize-image";
 
 /** Under the document directory, because the system may purge the cache. */
 function ensurePhotoDirectory(): Directory {

@@ -1,0 +1,3 @@
+export * from "./group-people";
+export * from "./import-group";
+export * from "./recorded-matches";

@@ -1,0 +1,9 @@
+export interface TaskProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+export interface TaskOptions {
+  signal: AbortSignal;
+  onProgress: (progress: TaskProgress) => void;
+}
