@@ -10,10 +10,8 @@ import { GraveRow } from "./grave-row";
 export function NearbyGraveRow({ grave, origin }: { grave: Grave; origin: Coordinates | null }): ReactElement {
   const getSummary = useGraveSummarizer();
   const summary = getSummary(grave);
-  const lines = [
-    joinDetails(summary.cemetery?.name, grave.plotNote),
-    origin && `${formatDistance(getDistanceM(origin, grave))} away`,
-  ];
+  const distanceText = origin && `${formatDistance(getDistanceM(origin, grave))} away`;
+  const lines = [joinDetails(summary.cemetery?.name, distanceText), grave.plotNote];
   return (
     <GraveRow
       summary={summary}
