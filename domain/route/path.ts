@@ -23,18 +23,40 @@ export function getPathLength({ distances }: RouteGraph, { nodes }: Path): numbe
   return length;
 }
 
-/** A 2-opt move: reverses the segment between the edges (a, b) and (c, d), each given in either direction. */
-export function reverseSegment({ nodes, indexes }: Path, a: number, b: number, c: number, d: number): void {
-  const firstEdgeIndex = Math.min(indexes[a], indexes[b]);
-  const secondEdgeIndex = Math.min(indexes[c], indexes[d]);
-  let low = Math.min(firstEdgeIndex, secondEdgeIndex) + 1;
-  let high = Math.max(firstEdgeIndex, secondEdgeIndex);
-  for (; low < high; low++, high--) {
+/** Reverses the segment whose end nodes are `first` and `last`, given in either order. */
+export function reverseSegment({ nodes, indexes }: Path, first: number, last: number): void {
+  const startIndex = Math.min(indexes[first], indexes[last]);
+  const endIndex = Math.max(indexes[first], indexes[last]);
+  for (let low = startIndex, high = endIndex; low < high; low++, high--) {
     const lowNode = nodes[low];
     const highNode = nodes[high];
     nodes[low] = highNode;
     nodes[high] = lowNode;
     indexes[highNode] = low;
     indexes[lowNode] = high;
+  }
+}
+
+/** Moves the segment between two adjacent nodes, with `first` next to `firstNeighbor` and `last` next to the other. */
+export function moveSegment(
+  path: Path,
+  first: number,
+  last: number,
+  firstNeighbor: number,
+  lastNeighbor: number,
+): void {
+  const { nodes, indexes } = path;
+  const sourceIndex = Math.min(indexes[first], indexes[last]);
+  const targetIndex = Math.max(indexes[firstNeighbor], indexes[lastNeighbor]);
+  const isForward = indexes[first] < indexes[last];
+  const isTargetForward = indexes[firstNeighbor] < indexes[lastNeighbor];
+  const segment = nodes.splice(sourceIndex, Math.abs(indexes[first] - indexes[last]) + 1);
+  if (isForward !== isTargetForward) {
+    segment.reverse();
+  }
+  nodes.splice(targetIndex > sourceIndex ? targetIndex - segment.length : targetIndex, 0, ...segment);
+  const endIndex = Math.max(sourceIndex + segment.length, targetIndex);
+  for (let index = Math.min(sourceIndex, targetIndex); index < endIndex; index++) {
+    indexes[nodes[index]] = index;
   }
 }
