@@ -1,9 +1,9 @@
 import { groupBy, sortBy } from "es-toolkit";
+import { UNNAMED_CEMETERY } from "@/domain/grave/cemetery-choice";
 import type { Grave } from "@/domain/records";
 import { foldText } from "@/domain/text";
 import { getTripCemeteryId } from "@/domain/trip";
 import { useTable } from "./use-records";
-import { getCemeteryName } from "./use-trips";
 
 export interface TripDestination {
   cemeteryId: string;
@@ -17,7 +17,7 @@ export function useTripDestinations(): TripDestination[] {
   const gravesByCemetery = groupBy(useTable("graves").list(), getTripCemeteryId);
   const destinations = Object.entries(gravesByCemetery).map(([cemeteryId, graves]) => ({
     cemeteryId,
-    name: getCemeteryName(cemeteries.get(cemeteryId)),
+    name: cemeteries.get(cemeteryId)?.name ?? UNNAMED_CEMETERY,
     graves,
   }));
   return sortBy(destinations, [({ name }) => foldText(name)]);

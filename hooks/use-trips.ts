@@ -1,4 +1,5 @@
 import { isEqual } from "es-toolkit";
+import { UNNAMED_CEMETERY } from "@/domain/grave/cemetery-choice";
 import type { Cemetery, Trip } from "@/domain/records";
 import {
   getLastVisitedAt,
@@ -23,10 +24,6 @@ export interface TripDetails extends TripProgress {
   stops: ResolvedStop[];
 }
 
-export function getCemeteryName(cemetery: Cemetery | undefined): string {
-  return cemetery?.name ?? "Unnamed cemetery";
-}
-
 export function useTripResolver(): (trip: Trip) => TripDetails {
   const graves = useTable("graves");
   const cemeteries = useTable("cemeteries");
@@ -35,7 +32,7 @@ export function useTripResolver(): (trip: Trip) => TripDetails {
     const stops = [...progress.closedStops, ...progress.pendingStops];
     const cemeteryId = resolveCemeteryId(trip, stops);
     const cemetery = cemeteries.get(cemeteryId);
-    return { ...progress, trip, stops, cemeteryId, cemetery, title: getCemeteryName(cemetery) };
+    return { ...progress, trip, stops, cemeteryId, cemetery, title: cemetery?.name ?? UNNAMED_CEMETERY };
   };
 }
 

@@ -6,6 +6,9 @@ import { useVisitStore } from "@/store/visit-store";
 
 /** Eases out only, so a turn that interrupts another does not restart from rest. */
 const TURN_ANIMATION = { duration: 300, easing: Easing.out(Easing.quad) };
+/** Android's heading is unfiltered and sways with each step. A slow animation averages that out. */
+const SWAY_ANIMATION = { ...TURN_ANIMATION, duration: 900 };
+const MAX_SWAY_DEGREES = 25;
 
 /** Follows the visit store through a shared value, so a new heading renders nothing. */
 export function CompassArrow({ size }: { size: number }): ReactElement {
@@ -17,7 +20,8 @@ export function CompassArrow({ size }: { size: number }): ReactElement {
     rotationDegrees.set(useVisitStore.getState().arrowDegrees ?? 0);
     return useVisitStore.subscribe(({ arrowDegrees }, previous) => {
       if (arrowDegrees !== null && arrowDegrees !== previous.arrowDegrees) {
-        rotationDegrees.set(withTiming(arrowDegrees, TURN_ANIMATION));
+        const isSway = Math.abs(arrowDegrees - (previous.arrowDegrees ?? 0)) < MAX_SWAY_DEGREES;
+        rotationDegrees.set(withTiming(arrowDegrees, isSway ? SWAY_ANIMATION : TURN_ANIMATION));
       }
     });
   }, [rotationDegrees]);

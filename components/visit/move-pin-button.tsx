@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui";
 import { formatDistance, getDistanceM, type PositionFix } from "@/domain/geo";
+import { MAX_GOOD_ACCURACY_M } from "@/domain/grave/pin-refinement";
 import type { Grave } from "@/domain/records";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { useDatabase } from "@/hooks/use-records";
 import { requestConfirmation } from "@/store/dialog-store";
 import { showSnackbar } from "@/store/snackbar-store";
-
-const MAX_PIN_ACCURACY_M = 20;
 
 export function MovePinButton({ grave, fix }: { grave: Grave; fix: PositionFix }): ReactElement {
   const database = useDatabase();
@@ -22,7 +21,7 @@ export function MovePinButton({ grave, fix }: { grave: Grave; fix: PositionFix }
 
   async function movePin(): Promise<void> {
     const accuracy = formatDistance(fix.accuracyM);
-    if (fix.accuracyM > MAX_PIN_ACCURACY_M) {
+    if (fix.accuracyM > MAX_GOOD_ACCURACY_M) {
       throw new UserFacingError(
         `GPS is only within ${accuracy} here. Wait for a better signal, or edit the grave and drag its pin.`,
       );

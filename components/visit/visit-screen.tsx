@@ -7,6 +7,7 @@ import type { TripStop } from "@/domain/records";
 import { closeStop, resumeAtStop } from "@/domain/trip";
 import { useArrival } from "@/hooks/use-arrival";
 import { type TripDetails, useTripDetails, useTripEditor } from "@/hooks/use-trips";
+import { useOpenVisitMarker } from "@/hooks/use-visit-resumption";
 import { GuidanceView } from "./guidance-view";
 import { TargetCard } from "./target-card";
 import { VisitStopsSheet } from "./visit-stops-sheet";
@@ -27,6 +28,7 @@ function StopGuidance({ details }: { details: TripDetails }): ReactElement {
   const { grave, graveId } = pendingStops[0];
   const editTrip = useTripEditor(trip.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useOpenVisitMarker(trip.id);
 
   function saveStop(stop: TripStop): Promise<void> {
     return editTrip((current, getGrave) => closeStop({ ...current, status: "active" }, stop, getGrave));

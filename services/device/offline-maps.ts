@@ -8,7 +8,7 @@ export interface OfflinePackRegion {
 
 export interface OfflineMaps {
   listPacks(): Promise<{ name: string; isComplete: boolean }[]>;
-  /** Resolves when the pack is complete. */
+  /** Replaces a pack of the same name. Resolves when the pack is complete, and rejects when it fails or stalls. */
   downloadPack(region: OfflinePackRegion): Promise<void>;
   deletePack(name: string): Promise<void>;
 }

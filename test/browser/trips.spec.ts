@@ -71,9 +71,8 @@ test("buttons reorder a stop without dragging", async ({ phone }) => {
 test("a 51st stop is refused", async ({ phone }) => {
   const records = buildGraveRow(51);
   await phone.saveRecords(records);
-  await phone.pushRoute(`/trip/new?graveIds=${records.graves.slice(0, 50).map((grave) => grave.id)}`);
-  await phone.page.getByRole("searchbox", { name: "Search graves" }).pressSequentially("Person50");
-  await phone.page.getByRole("checkbox", { name: "Person50" }).click();
+  await phone.pushRoute(`/trip/new?graveIds=${records.graves.slice(1).map((grave) => grave.id)}`);
+  await phone.page.getByRole("checkbox", { name: "Person0" }).click();
   await expect(phone.getText("A trip can have up to 50 stops")).toBeVisible();
   await phone.pressButton("OK");
   await expect(phone.getText("50 of 51 selected")).toBeVisible();
