@@ -30,6 +30,11 @@ test.each([
   expect(parseForm(buildPerson(), typedValues).error.issues).toMatchObject([{ path: [fieldName], message }]);
 });
 
+test("reports a missing name together with an invalid date", () => {
+  const { issues } = parseForm({}, { birth: "spring" }).error;
+  expect(issues.map((issue) => issue.path[0])).toEqual(["birth", "givenName"]);
+});
+
 test("keeps a change that synced while the form was open", () => {
   const initial = buildPerson();
   const fields = parseForm(initial, { birth: "abt 1931" }).data;

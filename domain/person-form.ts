@@ -62,6 +62,8 @@ export function createPersonFormSchema(today: string): z.ZodType<PersonFields, P
     .refine(({ givenName, familyName }) => givenName !== "" || familyName !== "", {
       path: ["givenName"],
       message: "Enter a given name or a family name.",
+      // Without this, zod skips the check while another field is invalid.
+      when: () => true,
     })
     .refine(({ birth, death }) => !birth || !death || !isCertainlyBefore(death, birth), {
       path: ["death"],

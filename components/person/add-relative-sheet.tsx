@@ -7,7 +7,7 @@ import { useFamily } from "@/hooks/use-family";
 import { useNewRelative } from "@/hooks/use-new-relative";
 import { createId } from "@/services/create-id";
 import { showDialog } from "@/store/dialog-store";
-import { LinkOptions } from "./link-options";
+import { LinkOptions, summarizeOffers } from "./link-options";
 import { PersonDraftSheet } from "./person-draft-sheet";
 import { PersonPicker } from "./person-picker";
 import { PersonRow } from "./person-row";
@@ -34,6 +34,7 @@ function LinkSheet({ title, person, relative, role, isNew, onPickExisting, onClo
         title={title}
         submitLabel={submitLabel}
         initialPerson={relative}
+        footnote={summarizeOffers(state.acceptedOffers)}
         onDone={(draft) => state.saveRelative(draft).then(onClose)}
         onPickExisting={onPickExisting}
         onClose={onClose}

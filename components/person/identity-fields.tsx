@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { FormTextField, SegmentedControl } from "@/components/ui";
+import { View } from "react-native";
+import { AppText, SegmentedControl, TextField } from "@/components/ui";
 import type { PersonFormControl } from "@/hooks/use-person-form";
 
 const NAME_LABELS = { givenName: "Given name", familyName: "Family name", birthName: "Family name at birth" };
@@ -8,7 +9,7 @@ const NAME_LABELS = { givenName: "Given name", familyName: "Family name", birthN
 const SEX_OPTIONS = [
   { label: "Female", value: "female" },
   { label: "Male", value: "male" },
-  { label: "Not recorded", value: "unknown" },
+  { label: "Unknown", value: "unknown" },
 ] as const;
 
 interface NameFieldProps {
@@ -17,10 +18,17 @@ interface NameFieldProps {
 }
 
 export function NameField({ control, name }: NameFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+    // The "no name" error is on the given name, and typing any name must clear it.
+  } = useController({ control, name, rules: { deps: "givenName" } });
   return (
-    <FormTextField
-      control={control}
-      name={name}
+    <TextField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
       label={NAME_LABELS[name]}
       autoCapitalize="words"
       autoComplete="off"
@@ -33,5 +41,12 @@ export function SexField({ control }: { control: PersonFormControl }): ReactElem
   const {
     field: { value, onChange },
   } = useController({ control, name: "sex" });
-  return <SegmentedControl label="Sex" options={SEX_OPTIONS} value={value} onChange={onChange} />;
+  return (
+    <View className="gap-1.5">
+      <AppText aria-hidden variant="label" color="muted" className="px-1">
+        Sex
+      </AppText>
+      <SegmentedControl label="Sex" options={SEX_OPTIONS} value={value} onChange={onChange} />
+    </View>
+  );
 }

@@ -1,4 +1,3 @@
-import { upperFirst } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -7,11 +6,12 @@ import { formatLifeDate, type LifeDateResult, parseLifeDate } from "@/domain/lif
 import type { PersonFormControl } from "@/hooks/use-person-form";
 
 const LABELS = { birth: "Date of birth", death: "Date of death" };
+const VERBS = { birth: "Born", death: "Died" };
 
-function getHint(result: LifeDateResult): string {
+function getHint(result: LifeDateResult, verb: string): string {
   switch (result.status) {
     case "valid":
-      return upperFirst(formatLifeDate(result.value));
+      return `${verb} ${formatLifeDate(result.value)}`;
     case "ambiguous":
       return "Which date do you mean?";
     default:
@@ -29,7 +29,7 @@ export function LifeDateField({ control, name }: LifeDateFieldProps): ReactEleme
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: "death" } });
   const [isFocused, setIsFocused] = useState(false);
   const result = parseLifeDate(value);
   // A date is incomplete for most of the time that it is being typed.
@@ -41,7 +41,7 @@ export function LifeDateField({ control, name }: LifeDateFieldProps): ReactEleme
         ref={ref}
         label={LABELS[name]}
         value={value}
-        hint={getHint(result)}
+        hint={getHint(result, VERBS[name])}
         error={fieldState.error?.message ?? parseError}
         autoCapitalize="none"
         autoCorrect={false}

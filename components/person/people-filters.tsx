@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Chip, ChipScroller } from "@/components/ui";
+import { Chip } from "@/components/ui";
 import { useCemeteriesWithGraves } from "@/hooks/use-cemeteries";
 import type { PeopleFilter } from "@/hooks/use-people-list";
 import { ChoiceSheet } from "./choice-sheet";
@@ -22,7 +22,7 @@ export function PeopleFilters({ filter, onChange }: PeopleFiltersProps): ReactEl
   const [isCemeterySheetOpen, setIsCemeterySheetOpen] = useState(false);
   const cemetery = cemeteries.find(({ id }) => filter.type === "cemetery" && filter.cemeteryId === id);
   return (
-    <ChipScroller>
+    <>
       {FILTER_CHIPS.map(({ type, label }) => (
         <Chip key={type} label={label} isSelected={filter.type === type} onPress={() => onChange({ type })} />
       ))}
@@ -43,6 +43,6 @@ export function PeopleFilters({ filter, onChange }: PeopleFiltersProps): ReactEl
           onClose={() => setIsCemeterySheetOpen(false)}
         />
       )}
-    </ChipScroller>
+    </>
   );
 }

@@ -25,6 +25,7 @@ export function PeopleListRow({ person, detail }: Pick<PersonListItem, "person" 
           </View>
         )
       }
+      hasChevron={false}
       onPress={() => router.push(`/person/${person.id}`)}
     />
   );

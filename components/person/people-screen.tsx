@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   Card,
+  ChipScroller,
   IconButton,
   ListRow,
   Screen,
@@ -23,6 +24,7 @@ import { NoMatchesView } from "./no-matches-view";
 import { PeopleFilters } from "./people-filters";
 import { PeopleHeader } from "./people-header";
 import { PeopleList } from "./people-list";
+import { PeopleMenu } from "./people-menu";
 import { SelfPicker } from "./self-picker";
 
 const ORDER_OPTIONS = [
@@ -95,7 +97,7 @@ function PeopleBrowser(): ReactElement {
 
   return (
     <>
-      <PeopleHeader onChooseSelf={chooseSelf} />
+      <PeopleHeader />
       <View className="gap-3 px-4 pb-1">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
@@ -106,9 +108,18 @@ function PeopleBrowser(): ReactElement {
               onChangeText={setSearchText}
             />
           </View>
-          <IconButton icon="sort" label="Sort" disabled={!isSorted} onPress={() => setOpenSheet("order")} />
+          <PeopleMenu onChooseSelf={chooseSelf} />
         </View>
-        <PeopleFilters filter={filter} onChange={setFilter} />
+        <ChipScroller>
+          <IconButton
+            icon="sort"
+            label="Sort"
+            className="border border-border self-center"
+            disabled={!isSorted}
+            onPress={() => setOpenSheet("order")}
+          />
+          <PeopleFilters filter={filter} onChange={setFilter} />
+        </ChipScroller>
       </View>
       <PeopleList
         items={items}

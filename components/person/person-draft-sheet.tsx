@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Button, Sheet } from "@/components/ui";
+import { AppText, Button, Sheet } from "@/components/ui";
 import type { Draft, Person } from "@/domain/records";
 import { confirmDiscard } from "@/hooks/use-discard-guard";
 import { usePersonForm } from "@/hooks/use-person-form";
@@ -15,6 +15,8 @@ interface PersonDraftSheetProps {
   submitLabel?: string;
   /** Further controls below the fields. */
   children?: ReactNode;
+  /** Shown above the submit button, where it stays in view. */
+  footnote?: string;
   onDone: (draft: Draft<Person>) => unknown;
   /** Called when the user takes a likely duplicate in place of the draft. Defaults to `onDone`. */
   onPickExisting?: (person: Person) => unknown;
@@ -27,6 +29,7 @@ export function PersonDraftSheet({
   title = "New person",
   submitLabel = "Done",
   children,
+  footnote,
   onDone,
   onPickExisting,
   onClose,
@@ -49,7 +52,14 @@ export function PersonDraftSheet({
       title={title}
       onClose={requestClose}
       footer={
-        <Button label={submitLabel} onPress={handleSubmit((fields) => onDone({ ...initialPerson, ...fields, id }))} />
+        <>
+          {footnote ? (
+            <AppText variant="footnote" color="muted" numberOfLines={2} className="text-center">
+              {footnote}
+            </AppText>
+          ) : null}
+          <Button label={submitLabel} onPress={handleSubmit((fields) => onDone({ ...initialPerson, ...fields, id }))} />
+        </>
       }
     >
       <NameField control={control} name="givenName" />

@@ -22,7 +22,7 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
       <View className="gap-2">
         <Button label="Tree" icon="tree" onPress={() => router.push(`/tree/${person.id}`)} />
         <View className="flex-row flex-wrap gap-2">
-          <ActionTile icon="edit" label="Edit" onPress={() => router.push(`/person/${person.id}/edit`)} />
+          <ActionTile icon="edit" label="Edit details" onPress={() => router.push(`/person/${person.id}/edit`)} />
           <ActionTile
             icon="people"
             label="How are we related?"

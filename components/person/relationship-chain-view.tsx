@@ -25,9 +25,9 @@ function ChainPerson({ person, isCommonAncestor }: { person: FamilyMember; isCom
 /** The line between two avatars. Its column has the width of an avatar. */
 function ChainConnector({ label }: { label: string }): ReactElement {
   return (
-    <View className="flex-row gap-3 px-3.5">
+    <View className="z-10 flex-row gap-3 px-3.5">
       <View className="w-11 items-center">
-        <View className="w-0.5 flex-1 rounded-full bg-accent" />
+        <View className="-my-1.5 w-0.5 flex-1 rounded-full bg-accent" />
       </View>
       <AppText variant="label" color="accent" className="flex-1 py-0.5">
         {label}

@@ -101,7 +101,8 @@ export function formatKinship(
   if (marriageDepth > 0 && (up === 0 || down === 0 || up + down === 2)) {
     return `${formatLineage(kinship, form)}-in-law`;
   }
-  if (marriageDepth === 1) {
+  const isRemovedCousin = Math.min(up, down) > 1 && up !== down;
+  if (marriageDepth === 1 || (endsWithMarriage && isRemovedCousin)) {
     return `${formatLineage(kinship, form)} by marriage`;
   }
   return startsWithMarriage

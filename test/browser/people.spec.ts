@@ -48,7 +48,10 @@ async function openPerson(phone, person) {
 test("adds a person with one name, and resolves ambiguous and impossible dates", async ({ phone }) => {
   await phone.openTab("People");
   await phone.pressButton("Add person");
-  await phone.getField("Given name").fill("Pilar");
+  await phone.pressButton("Save person");
+  await expect(phone.getText("Enter a given name or a family name.")).toBeVisible();
+  await phone.getField("Family name").fill("Ortega");
+  await expect(phone.getText("Enter a given name or a family name.")).toBeHidden();
   await phone.getField("Date of birth").fill("3/4/1931");
   await phone.pressButton("3 April 1931");
   await phone.getField("Date of death").fill("1930");
@@ -99,7 +102,7 @@ test("jumps to a letter by the rail and by a section heading", async ({ phone })
 test("completes a place, and shows the edit in the list and the search", async ({ phone }) => {
   await openPeopleTab(phone);
   await getRow(phone, "Luis").click();
-  await phone.pressButton("Edit");
+  await phone.pressButton("Edit details");
   await phone.getField("Given name").fill("Alberto");
   await phone.getField("Place of birth").fill("ovi");
   await phone.pressButton("Oviedo, Spain");
