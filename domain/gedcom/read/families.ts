@@ -1,6 +1,6 @@
 import type { ReadContext } from "./context";
 import type { IndividualDraft } from "./individual-draft";
-import { findChild, type GedcomNode, getChildValue, VOID_POINTER } from "./node";
+import { collectChildNotes, findChild, type GedcomNode, getChildValue, isNote, VOID_POINTER } from "./node";
 import { countOmission } from "./omissions";
 import type { ChildLink } from "./pedigree";
 
@@ -29,10 +29,6 @@ function isNeverMarriedMarker(node: GedcomNode): boolean {
   }
 }
 
-function isNote({ tag }: GedcomNode): boolean {
-  return tag === "NOTE" || tag === "SNOTE";
-}
-
 /** Reads a `FAM` record. */
 export function readFamily(record: GedcomNode, context: ReadContext): FamilyDraft {
   const family: FamilyDraft = {
@@ -53,6 +49,7 @@ export function readFamily(record: GedcomNode, context: ReadContext): FamilyDraf
     } else if (node.tag !== "MARR" || node.children.length > 0) {
       // A marriage without details is fully kept by the spouse relation.
       countOmission(node, "omittedFamilyFact", context);
+      collectChildNotes(node, family.noteNodes);
     }
   }
   return family;
@@ -118,9 +115,7 @@ export function linkFamilies(
   context: ReadContext,
 ): void {
   for (const node of individual.familyLinks) {
-    if (node.children.length > 0) {
-      node.children.filter(isNote).forEach((note) => individual.noteNodes.push(note));
-    }
+    collectChildNotes(node, individual.noteNodes);
     const pointerNode = node.tag === "ADOP" ? findChild(node, "FAMC") : node;
     if (!pointerNode) {
       context.addWarning("omittedFact");

@@ -3,7 +3,7 @@ import type { ReadContext } from "./context";
 import { BIRTH_FIELDS, DEATH_FIELDS, readBurial, readEventIntoNotes, readLifeEvent } from "./events";
 import type { IndividualDraft } from "./individual-draft";
 import { readNames } from "./names";
-import type { GedcomNode } from "./node";
+import { collectChildNotes, type GedcomNode } from "./node";
 import { countOmission } from "./omissions";
 
 const SEXES_BY_INITIAL: Readonly<Record<string, Person["sex"]>> = { F: "female", f: "female", M: "male", m: "male" };
@@ -63,6 +63,7 @@ export function readIndividual(record: GedcomNode, index: number, id: string, co
         break;
       default:
         countOmission(node, "omittedFact", context);
+        collectChildNotes(node, draft.noteNodes);
     }
   }
   readNames(nameNodes, draft, context);

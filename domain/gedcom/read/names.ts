@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "../../records";
 import type { ReadContext } from "./context";
 import { addFactLine, fitField, type IndividualDraft } from "./individual-draft";
-import type { GedcomNode } from "./node";
+import { findChild, type GedcomNode } from "./node";
 
 interface Name {
   given: string;
@@ -12,22 +12,20 @@ interface Name {
   type: string;
 }
 
-/** Parses "Given /Surname/ Suffix" and "/Surname/ Given". A name may contain a slash: "Ann/Anna /Meier/Meyer/". */
+/** Captures the text before, in and after the slashes of "John /Smith/ Jr.", "John/Smith/" or "John /Smith". */
+const NAME_PATTERN = /^([^/]*)\/([^/]*)(?:\/([^/]*))?$/;
+/** The same captures for a name that also has slashes between alternatives: "Ann/Anna /Meier/Meyer/". */
+const ALTERNATIVES_PATTERN = /^(|.*? )\/(.*?)(?:\/ (.*?))?\/?$/s;
+
+/** Parses "Given /Surname/ Suffix" and "/Surname/ Given". */
 function parseName(text: string, type: string): Name {
-  const firstSlash = text.indexOf("/");
-  if (firstSlash === -1) {
+  const match = NAME_PATTERN.exec(text) ?? ALTERNATIVES_PATTERN.exec(text);
+  if (!match) {
     return { given: text, surname: "", prefix: "", suffix: "", type };
   }
-  const lastSlash = text.lastIndexOf("/");
-  const wordStartSlash = text.indexOf(" /") + 1;
-  const start = firstSlash > 0 && wordStartSlash > 0 && wordStartSlash < lastSlash ? wordStartSlash : firstSlash;
-  const wordEndSlash = text.indexOf("/ ", start + 1);
-  const closingSlash = wordEndSlash === -1 ? lastSlash : wordEndSlash;
-  const end = closingSlash > start ? closingSlash : text.length;
-  const before = text.slice(0, start).trim();
-  const after = text.slice(end + 1, lastSlash > end && text.endsWith("/") ? lastSlash : text.length).trim();
-  const surname = text.slice(start + 1, end).trim();
-  return { given: before || after, surname, prefix: "", suffix: before && after, type };
+  const before = match[1].trim();
+  const after = match[3]?.trim() ?? "";
+  return { given: before || after, surname: match[2].trim(), prefix: "", suffix: before && after, type };
 }
 
 /** MyHeritage and Legacy write only the surname in `_MARNM`, and PAF writes the whole name. */
@@ -35,17 +33,12 @@ function parseMarriedName(text: string): Name {
   return parseName(text.includes("/") ? text : `/${text}/`, "married");
 }
 
-/** Appends the name in `node` to `names`, followed by the names nested in it. */
-function collectNames(node: GedcomNode, names: Name[], draft: IndividualDraft, context: ReadContext): void {
-  const text = context.readLine(node);
-  if (node.tag !== "NAME") {
-    names.push(node.tag === "_MARNM" ? parseMarriedName(text) : parseName(text, "aka"));
-    return;
-  }
-  const name = parseName(text, "");
-  names.push(name);
+/** Completes `name` from the substructures of its `NAME` node, and returns the names that are nested in it. */
+function readNamePieces(name: Name, node: GedcomNode, draft: IndividualDraft, context: ReadContext): Name[] {
+  const nestedNames: Name[] = [];
+  const unmarkedName = node.value.includes("/") ? undefined : name.given;
   // The line's value takes precedence over its pieces, except where it does not mark the surname.
-  const prefersPieces = context.isOwnExport || (!text.includes("/") && node.children.some(({ tag }) => tag === "SURN"));
+  const prefersPieces = context.isOwnExport || (unmarkedName !== undefined && findChild(node, "SURN") !== undefined);
   for (const child of node.children) {
     switch (child.tag) {
       case "TYPE":
@@ -68,17 +61,33 @@ function collectNames(node: GedcomNode, names: Name[], draft: IndividualDraft, c
         draft.noteNodes.push(child);
         break;
       case "_MARNM":
+        nestedNames.push(parseMarriedName(context.readLine(child)));
+        break;
       case "NICK":
       case "_AKA":
       case "ROMN":
       case "FONE":
       case "TRAN":
-        collectNames(child, names, draft, context);
+        nestedNames.push(parseName(context.readLine(child), "aka"));
     }
   }
-  if (name.given === text && name.surname !== "" && text.endsWith(name.surname)) {
-    name.given = text.slice(0, -name.surname.length).trim();
+  if (name.given === unmarkedName && name.surname !== "" && unmarkedName.endsWith(name.surname)) {
+    name.given = unmarkedName.slice(0, -name.surname.length).trim();
   }
+  return nestedNames;
+}
+
+function listNames(nodes: readonly GedcomNode[], draft: IndividualDraft, context: ReadContext): Name[] {
+  const names: Name[] = [];
+  for (const node of nodes) {
+    const text = context.readLine(node);
+    const name = node.tag === "NAME" ? parseName(text, "") : parseMarriedName(text);
+    names.push(name);
+    if (node.children.length > 0) {
+      readNamePieces(name, node, draft, context).forEach((nestedName) => names.push(nestedName));
+    }
+  }
+  return names;
 }
 
 function formatName({ prefix, given, surname, suffix }: Name): string {
@@ -87,10 +96,7 @@ function formatName({ prefix, given, surname, suffix }: Name): string {
 
 /** Sets the given, family and birth names. A married name becomes the family name. Other names go to the notes. */
 export function readNames(nodes: readonly GedcomNode[], draft: IndividualDraft, context: ReadContext): void {
-  const names: Name[] = [];
-  for (const node of nodes) {
-    collectNames(node, names, draft, context);
-  }
+  const names = listNames(nodes, draft, context);
   let given = "";
   let birthSurname = "";
   let marriedSurname: string | undefined;

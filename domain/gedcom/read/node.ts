@@ -5,7 +5,7 @@ export interface GedcomNode {
   readonly xref: string | undefined;
   /** Still escaped, and in an ANSEL file still undecoded: read text through `ReadContext`. */
   value: string;
-  readonly children: GedcomNode[];
+  children: GedcomNode[];
 }
 
 export function findChild(node: GedcomNode | undefined, tag: string): GedcomNode | undefined {
@@ -15,6 +15,17 @@ export function findChild(node: GedcomNode | undefined, tag: string): GedcomNode
 /** Returns the trimmed value of a child that holds a pointer or a keyword, or an empty string. */
 export function getChildValue(node: GedcomNode | undefined, tag: string): string {
   return findChild(node, tag)?.value.trim() ?? "";
+}
+
+export function isNote({ tag }: GedcomNode): boolean {
+  return tag === "NOTE" || tag === "SNOTE";
+}
+
+/** Appends the notes directly under `node` to `noteNodes`. */
+export function collectChildNotes(node: GedcomNode, noteNodes: GedcomNode[]): void {
+  if (node.children.length > 0) {
+    node.children.filter(isNote).forEach((note) => noteNodes.push(note));
+  }
 }
 
 /** GEDCOM 7's pointer to no record. */

@@ -5,6 +5,17 @@ import type { GedcomNode } from "./node";
 const LINE_PATTERN = /\s*(?:(\d\d?)[ \t]+(?:(@[^@\r\n]+@)[ \t]+)?([A-Z][A-Z\d_]+|_\S+)(?:[ \t]|(?!\S)))?([^\r\n]*)/y;
 const FREE_TEXT_TAGS = new Set(["NOTE", "SNOTE", "TEXT", "PAGE", "PUBL", "TITL", "AUTH"]);
 
+/** Most nodes are leaves. Sharing one empty list saves an allocation per line. */
+const NO_CHILDREN: GedcomNode[] = [];
+
+function appendChild(parent: GedcomNode, child: GedcomNode): void {
+  if (parent.children === NO_CHILDREN) {
+    parent.children = [child];
+  } else {
+    parent.children.push(child);
+  }
+}
+
 interface RecordParserHandlers {
   onRecord(record: GedcomNode): void;
   onMalformedLine(): void;
@@ -19,7 +30,7 @@ interface RecordParser {
 /** A streaming parser that holds one level-0 record at a time. */
 export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHandlers): RecordParser {
   /** The latest node of each level. Entries past `openLevel` are stale. An empty record precedes the first line. */
-  const openNodes: GedcomNode[] = [{ tag: "", xref: undefined, value: "", children: [] }];
+  const openNodes: GedcomNode[] = [{ tag: "", xref: undefined, value: "", children: NO_CHILDREN }];
   let openLevel = 0;
   let recordLineCount = 0;
   let incompleteLine = "";
@@ -55,7 +66,7 @@ export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHa
       }
       const level = +match[1];
       if (level === 0) {
-        startRecord({ tag, xref: match[2], value, children: [] });
+        startRecord({ tag, xref: match[2], value, children: NO_CHILDREN });
         continue;
       }
       const parentLevel = level > openLevel ? openLevel : level - 1;
@@ -65,8 +76,8 @@ export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHa
       } else if (tag === "CONT") {
         parent.value += `\n${value}`;
       } else {
-        const node = { tag, xref: match[2], value, children: [] };
-        parent.children.push(node);
+        const node = { tag, xref: match[2], value, children: NO_CHILDREN };
+        appendChild(parent, node);
         openLevel = parentLevel + 1;
         openNodes[openLevel] = node;
         recordLineCount++;

@@ -1,6 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { UserFacingError } from "@/domain/user-facing-error";
 import type { Sharing } from "../sharing";
 
 export const phoneSharing: Sharing = {
@@ -10,7 +11,11 @@ export const phoneSharing: Sharing = {
   },
   async shareTextFile(fileName, text, mimeType) {
     const file = new File(Paths.cache, fileName);
-    file.write(text);
+    try {
+      file.write(text);
+    } catch (cause) {
+      throw new UserFacingError("The file could not be made. Free up some storage and try again.", { cause });
+    }
     await shareAsync(file.uri, { mimeType });
   },
   async pickFile() {
