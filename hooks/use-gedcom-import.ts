@@ -1,3 +1,4 @@
+import { attemptAsync } from "es-toolkit";
 import { router, useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import type { PersonMatch } from "@/domain/gedcom";
@@ -44,19 +45,31 @@ export function useGedcomImport(): GedcomImport {
   // Leaving the screen cancels the running task.
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function runTask(phase: ImportProgress["phase"], task: (options: TaskOptions) => Promise<void>): Promise<void> {
+  async function runTask(phase: ImportProgress["phase"], task: (options: TaskOptions) => Promise<void>): Promise<void> {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     setProgress({ phase, fraction: 0 });
-    return task({ signal, onProgress: (fraction) => setProgress({ phase, fraction }) })
-      .catch((error: unknown) => {
-        if (phase === "reading" && error instanceof UserFacingError) {
-          setRefusalMessage(error.message);
-        } else if (!signal.aborted) {
-          showError(error);
-        }
-      })
-      .finally(() => setProgress(null));
+    const [error] = await attemptAsync(() =>
+      task({
+        signal,
+        onProgress: (fraction) => setProgress((current) => (signal.aborted ? current : { phase, fraction })),
+      }),
+    );
+    if (signal.aborted) {
+      return;
+    }
+    setProgress(null);
+    if (phase === "reading" && error instanceof UserFacingError) {
+      setRefusalMessage(error.message);
+    } else if (error) {
+      showError(error);
+    }
+  }
+
+  /** Does not wait for the task, which may be blocked on a file that is still downloading. */
+  function cancelTask(): void {
+    controllerRef.current?.abort();
+    setProgress(null);
   }
 
   async function chooseFile(): Promise<void> {
@@ -98,6 +111,6 @@ export function useGedcomImport(): GedcomImport {
     setAcceptedMatches,
     chooseFile,
     confirmImport,
-    cancelTask: () => controllerRef.current?.abort(),
+    cancelTask,
   };
 }

@@ -121,7 +121,9 @@ describe("a repeated import", () => {
   });
 
   test("a new download of the same tree changes nothing", async () => {
-    await expectImportToChangeNothing(buildGedcomText(FAMILY_RECORDS, "1 DATE 9 JAN 2027"));
+    const records = [...FAMILY_RECORDS, "0 INDI | 1 NAME Rosa"];
+    await importText(buildGedcomText(records, "1 DATE 8 JAN 2027"));
+    await expectImportToChangeNothing(buildGedcomText(records, "1 DATE 9 JAN 2027"));
   });
 
   test("a tree that has grown adds only the new person, linked to the existing parent", async () => {

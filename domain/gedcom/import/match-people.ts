@@ -22,7 +22,7 @@ interface ExistingPeople {
 export interface PersonMatch {
   readonly imported: FamilyMember;
   readonly existing: Person;
-  /** True when precise dates or a relative support the match. Otherwise the two may be namesakes. */
+  /** True when more than the name supports the match. Otherwise the two may be namesakes. */
   readonly isConfident: boolean;
 }
 
@@ -113,6 +113,21 @@ function matchRelatives(state: MatchState, importedId: string, existingId: strin
   }
 }
 
+function getDetailsKey(person: FamilyMember): string {
+  return JSON.stringify([getIdentityKey(person), person.sex, person.birthPlace, person.deathPlace, person.notes]);
+}
+
+/** Matches the remaining people whose details are equal, in file order. */
+function matchByDetails(state: MatchState): void {
+  const existingByKey = groupBy(Array.from(state.existing.unmatchedById.values()).reverse(), getDetailsKey);
+  for (const imported of state.imported.unmatchedById.values()) {
+    const existing = existingByKey[getDetailsKey(imported)]?.pop();
+    if (existing) {
+      addConfidentMatch(state, imported, existing);
+    }
+  }
+}
+
 /** Returns the first of the matches with the most dates on both sides, or nothing for an empty list. */
 function selectBestMatch(matches: readonly PersonMatch[]): PersonMatch[] {
   const bestMatch = maxBy(
@@ -183,6 +198,10 @@ export async function matchPeople(
   await forEachInChunks(state.matches, scaleProgress(onProgress, 0.4, 0.6), ({ imported, existing }) =>
     matchRelatives(state, imported.id, existing.id),
   );
+  // When most of the file is matched, it is a new export of the same tree, and equal details are evidence enough.
+  if (unmatchedImported.size < contents.people.length / 2) {
+    matchByDetails(state);
+  }
   const uncertainMatches = await listUncertainMatches(state, search, scaleProgress(onProgress, 0.6, 1));
   return { knownIds, matches: [...uncertainMatches, ...state.matches] };
 }

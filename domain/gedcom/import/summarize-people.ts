@@ -20,6 +20,7 @@ export function summarizePeople(people: readonly FamilyMember[]): string {
     }
   }
   const names = Array.from(countsByName)
+    .filter(([name]) => /\p{L}/u.test(name))
     .sort((left, right) => right[1] - left[1])
     .slice(0, MAX_LISTED_NAMES)
     .map(([name]) => name);

@@ -29,7 +29,7 @@ interface EventDetails {
 
 /** Removes the empty levels of a place hierarchy, as in ", , Ohio, USA". */
 function removeEmptyJurisdictions(place: string): string {
-  return /^,|, ?,|,$/.test(place)
+  return /^,|, ?(,|$)/.test(place)
     ? place
         .split(",")
         .map((jurisdiction) => jurisdiction.trim())

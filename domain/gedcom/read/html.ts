@@ -1,4 +1,4 @@
-import { unescape } from "es-toolkit";
+import { decodeHTMLStrict } from "entities/decode";
 
 /** MyHeritage and Ancestry write rich-text notes as HTML without declaring it. */
 export function isHtml(text: string): boolean {
@@ -13,5 +13,5 @@ export function convertHtmlToText(html: string): string {
     )
     .replace(/<\/?[a-z][a-z\d]*(?:[\s/][^<>]*)?>/gi, "")
     .replace(/\n{3,}/g, "\n\n");
-  return unescape(text.replaceAll("&nbsp;", " "));
+  return decodeHTMLStrict(text);
 }

@@ -155,7 +155,7 @@ describe("notes", () => {
     ["at signs", "1 NOTE a@@b.org, c@d.org", "a@b.org, c@d.org"],
     [
       "HTML",
-      '1 NOTE <p>Jos&#233; &amp; Ana</p><p><a href="https://a.org">Site</a></p>',
+      '1 NOTE <p>Jos&eacute; &amp; Ana</p><p><a href="https://a.org">Site</a></p>',
       "José & Ana\nSite (https://a.org)",
     ],
     ["angle brackets in plain text", "1 NOTE Wife of <unknown> &c.", "Wife of <unknown> &c."],

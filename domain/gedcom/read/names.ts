@@ -15,7 +15,7 @@ interface Name {
 /** Captures the text before, in and after the slashes of "John /Smith/ Jr.", "John/Smith/" or "John /Smith". */
 const NAME_PATTERN = /^([^/]*)\/([^/]*)(?:\/([^/]*))?$/;
 /** The same captures for a name that also has slashes between alternatives: "Ann/Anna /Meier/Meyer/". */
-const ALTERNATIVES_PATTERN = /^(|.*? )\/(.*?)(?:\/ (.*?))?\/?$/s;
+const ALTERNATIVES_PATTERN = /^(|.*? |[^/]*)\/(.*?)(?:\/ (.*?))?\/?$/s;
 
 /** Parses "Given /Surname/ Suffix" and "/Surname/ Given". */
 function parseName(text: string, type: string): Name {
@@ -54,7 +54,8 @@ function readNamePieces(name: Name, node: GedcomNode, draft: IndividualDraft, co
         name.prefix = context.readLine(child);
         break;
       case "NSFX":
-        name.suffix ||= context.readLine(child);
+        // Family Origins leaves a slash at the end.
+        name.suffix ||= context.readLine(child).replace(/\/$/, "");
         break;
       case "NOTE":
       case "SNOTE":

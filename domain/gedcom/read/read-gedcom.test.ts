@@ -23,7 +23,7 @@ describe("lines", () => {
     ["indentation", FAMILY_TEXT.replaceAll("\n", "\n\t  ")],
     ["trailing spaces", FAMILY_TEXT.replaceAll("\n", "  \n")],
     ["doubled spaces", FAMILY_TEXT.replaceAll(" ", "  ")],
-    ["no-break spaces", FAMILY_TEXT.replaceAll("Glenwood ", "Glenwood\u00a0")],
+    ["no-break spaces", FAMILY_TEXT.replaceAll(" ", "\u00a0")],
     ["decomposed accents", FAMILY_TEXT.normalize("NFD")],
     ["no final line break", FAMILY_TEXT.trimEnd()],
     ["a DOS end-of-file mark", `${FAMILY_TEXT}\x1a`],
@@ -43,6 +43,11 @@ describe("lines", () => {
       people: [{ givenName: "Ana", sex: "female" }],
       warnings: [{ kind: "malformedLine", count: 1 }],
     });
+  });
+
+  test("does not give the date under a malformed line to the previous event", async () => {
+    const { people } = await readRecords("0 @I1@ INDI | 1 BIRT | ? DEAT | 2 DATE 2004");
+    expect(people[0].birthDate).toBeUndefined();
   });
 
   test("keeps people whose xref is missing or repeated", async () => {

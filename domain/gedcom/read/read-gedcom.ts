@@ -76,6 +76,9 @@ function addRecord(record: GedcomNode, index: RecordIndex, newId: () => string, 
     case "OBJE":
       context.addWarning("omittedMedia");
       break;
+    case "HEAD":
+      context.applyHeader(record);
+      break;
     case "TRLR":
       index.hasTrailer = true;
   }

@@ -2,11 +2,16 @@ import { assertWithinLimit, MAX_RECORD_LINES } from "../limits";
 import type { GedcomNode } from "./node";
 
 /** Captures level, xref, tag and value. A malformed line has only a value. Skips indentation and blank lines. */
-const LINE_PATTERN = /\s*(?:(\d\d?)[ \t]+(?:(@[^@\r\n]+@)[ \t]+)?([A-Z][A-Z\d_]+|_\S+)(?:[ \t]|(?!\S)))?([^\r\n]*)/y;
-const FREE_TEXT_TAGS = new Set(["NOTE", "SNOTE", "TEXT", "PAGE", "PUBL", "TITL", "AUTH"]);
+const LINE_PATTERN =
+  /\s*(?:(\d\d?)[ \t\xa0]+(?:(@[^@\r\n]+@)[ \t\xa0]+)?([A-Z][A-Z\d_]+|_\S+)(?:[ \t\xa0]|(?!\S)))?([^\r\n]*)/y;
+const FREE_TEXT_TAGS = new Set(["NOTE", "SNOTE", "TEXT", "PAGE", "PUBL", "TITL", "AUTH", "ADDR"]);
 
 /** Most nodes are leaves. Sharing one empty list saves an allocation per line. */
 const NO_CHILDREN: GedcomNode[] = [];
+
+function createEmptyNode(): GedcomNode {
+  return { tag: "", xref: undefined, value: "", children: NO_CHILDREN };
+}
 
 function appendChild(parent: GedcomNode, child: GedcomNode): void {
   if (parent.children === NO_CHILDREN) {
@@ -30,7 +35,7 @@ interface RecordParser {
 /** A streaming parser that holds one level-0 record at a time. */
 export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHandlers): RecordParser {
   /** The latest node of each level. Entries past `openLevel` are stale. An empty record precedes the first line. */
-  const openNodes: GedcomNode[] = [{ tag: "", xref: undefined, value: "", children: NO_CHILDREN }];
+  const openNodes: GedcomNode[] = [createEmptyNode()];
   let openLevel = 0;
   let recordLineCount = 0;
   let incompleteLine = "";
@@ -42,6 +47,9 @@ export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHa
       node.value += `\n${line}`;
     } else if (node.tag !== "TRLR") {
       onMalformedLine();
+      // Deeper lines may belong to the malformed one, so a detached node receives them instead of the previous fact.
+      openNodes[1] = createEmptyNode();
+      openLevel = 1;
     }
   }
 

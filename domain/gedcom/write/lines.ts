@@ -3,6 +3,8 @@ import { sanitizeText } from "../../records";
 /** GEDCOM 5.5.1 allows 255 characters in a line, including level, tag and terminator. Some programs count bytes. */
 const MAX_VALUE_BYTES = 240;
 const MAX_BYTES_PER_CODE_UNIT = 3;
+/** Printable ASCII without "@" that fits one line. Most values match and need no escaping or wrapping. */
+const SHORT_PLAIN_TEXT = new RegExp(`^[ -?A-~]{1,${MAX_VALUE_BYTES}}$`);
 
 /** Returns the UTF-8 size of a character, counting "@" as escaped. */
 function getEncodedSize(character: string): number {
@@ -42,6 +44,9 @@ function wrapLine(line: string): string[] {
 
 /** Returns the lines of a structure whose value is user text. No content of `text` can start a line or form a pointer. */
 export function formatTextLines(level: number, tag: string, text: string): string[] {
+  if (SHORT_PLAIN_TEXT.test(text)) {
+    return [`${level} ${tag} ${text.trim()}`];
+  }
   return sanitizeText(text)
     .split(/\r\n?|\n/)
     .flatMap((line, lineIndex) => {
