@@ -1,5 +1,6 @@
 import { pickBy } from "es-toolkit";
 import { z } from "zod";
+import { shareSettingsSchema } from "./share/settings";
 
 /** The settings that routes read. */
 const appSettingsSchema = z.object({
@@ -10,6 +11,7 @@ const appSettingsSchema = z.object({
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .default([]),
+  ...shareSettingsSchema.shape,
 });
 
 const settingsSchema = appSettingsSchema.extend({

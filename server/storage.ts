@@ -1,6 +1,7 @@
 import type { IRateLimiterOptions, RateLimiterAbstract } from "rate-limiter-flexible";
 import type { CodeRepository, SessionRepository, UserRepository } from "./accounts/repositories";
 import type { CemeteryRepository } from "./cemeteries/repository";
+import type { ShareLinkRepository } from "./share/repository";
 import type { RecordRepository } from "./sync/repository";
 
 export interface Repositories {
@@ -8,6 +9,7 @@ export interface Repositories {
   sessions: SessionRepository;
   codes: CodeRepository;
   records: RecordRepository;
+  shareLinks: ShareLinkRepository;
   cemeteries: CemeteryRepository;
 }
 

@@ -4,6 +4,7 @@ import { createCodeRepository } from "../accounts/code-sql";
 import { createSessionRepository } from "../accounts/session-sql";
 import { createUserRepository } from "../accounts/user-sql";
 import { createCemeteryRepository } from "../cemeteries/sql";
+import { createShareLinkRepository } from "../share/sql";
 import type { Repositories, Storage } from "../storage";
 import { createRecordRepository } from "../sync/sql";
 import { createPool, type Database, runTransaction, wrapConnection } from "./connection";
@@ -14,6 +15,7 @@ function createRepositories(database: Database): Repositories {
     sessions: createSessionRepository(database),
     codes: createCodeRepository(database),
     records: createRecordRepository(database),
+    shareLinks: createShareLinkRepository(database),
     cemeteries: createCemeteryRepository(database),
   };
 }

@@ -4,6 +4,7 @@ import type { Repositories, Storage } from "@/server/storage";
 import { createMemoryCodes, createMemorySessions, createMemoryUsers } from "./accounts";
 import { createMemoryDatabase } from "./memory-database";
 import { createMemoryCemeteries, createMemoryRecords } from "./records";
+import { createMemoryShareLinks } from "./share-links";
 
 /** Transactions run one at a time and do not roll back, so a rule must refuse before it writes. */
 export function createMemoryServerStorage(): Storage {
@@ -14,6 +15,7 @@ export function createMemoryServerStorage(): Storage {
     sessions: createMemorySessions(database),
     codes: createMemoryCodes(),
     records: createMemoryRecords(database),
+    shareLinks: createMemoryShareLinks(database),
     cemeteries: createMemoryCemeteries(database),
   };
   return {
