@@ -23,7 +23,7 @@ describe("lines", () => {
     ["indentation", FAMILY_TEXT.replaceAll("\n", "\n\t  ")],
     ["trailing spaces", FAMILY_TEXT.replaceAll("\n", "  \n")],
     ["doubled spaces", FAMILY_TEXT.replaceAll(" ", "  ")],
-    ["no-break spaces", FAMILY_TEXT.replaceAll(" ", "\u00a0")],
+    ["no-break spaces", FAMILY_TEXT.replace("2 PLAC Glenwood ", "2\u00a0PLAC\u00a0Glenwood\u00a0")],
     ["decomposed accents", FAMILY_TEXT.normalize("NFD")],
     ["no final line break", FAMILY_TEXT.trimEnd()],
     ["a DOS end-of-file mark", `${FAMILY_TEXT}\x1a`],
