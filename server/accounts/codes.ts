@@ -12,7 +12,6 @@ const PURPOSE_TEXTS = { link: "save your Candlewalk account", reset: "reset your
 /** Never reads the users table, so neither the answer nor its timing reveals whether the address has an account. */
 export async function sendCode({ storage, mailer, clock }: ServerContext, request: CodeRequest): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-  await storage.codes.save(request, await hash(code), addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES));
   try {
     await mailer.sendMail({
       to: request.email,
@@ -29,6 +28,8 @@ export async function sendCode({ storage, mailer, clock }: ServerContext, reques
       cause,
     });
   }
+  // Saved last, so that a failed send leaves the previous code valid and grants no new attempts.
+  await storage.codes.save(request, await hash(code), addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES));
 }
 
 /** The attempt is counted before the comparison, so concurrent guesses cannot exceed the limit. */

@@ -45,7 +45,13 @@ export function createAccountsFeature(context: ServerContext): Feature {
     await codesPerNetwork.consume(getClientNetwork(request));
     const body = await readJsonBody(request, codeRequestSchema);
     await codesPerEmail.consume(body.email);
-    await sendCode(context, body);
+    try {
+      await sendCode(context, body);
+    } catch (error) {
+      // Retrying during a mail outage must not lock the address out for a day.
+      await codesPerEmail.refund(body.email);
+      throw error;
+    }
     response.json(OK_RESPONSE);
   });
 

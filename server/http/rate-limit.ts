@@ -19,6 +19,8 @@ export class RateLimitError extends HttpError {
 export interface RateLimit {
   /** Counts one request for `key`, and throws a 429 when that exceeds the limit. */
   consume(key: string): Promise<void>;
+  /** Undoes one `consume`. */
+  refund(key: string): Promise<void>;
   reset(key: string): Promise<void>;
 }
 
@@ -42,6 +44,9 @@ export function createRateLimit(
       } catch (error) {
         throw error instanceof RateLimiterRes ? new RateLimitError(Math.ceil(error.msBeforeNext / 1000)) : error;
       }
+    },
+    async refund(key) {
+      await limiter.reward(hashKey(key));
     },
     async reset(key) {
       await limiter.delete(hashKey(key));

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { access, constants, mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { HttpError } from "../http/http-error";
 
 /** The full size is written last, so its presence means that the image is complete. */
 const IMAGE_SIZES = ["thumbnail", "full"] as const;
@@ -27,6 +28,13 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   }
 }
 
+/** A full or unmounted disk is an outage, which a phone does not count against the photo. */
+function throwUnavailable(cause: unknown): never {
+  throw new HttpError(503, "unavailable", "The server cannot store photos for the moment. Please try again later.", {
+    cause,
+  });
+}
+
 export async function openImageStore(directory: string): Promise<ImageStore> {
   // On the same file system as the images, so that renaming is atomic.
   const temporaryDirectory = path.join(directory, "tmp");
@@ -41,15 +49,17 @@ export async function openImageStore(directory: string): Promise<ImageStore> {
     return path.join(directory, ownerId, `${imageId}.${size}.jpg`);
   }
 
+  async function writeImage(ownerId: string, imageId: string, image: EncodedImage): Promise<void> {
+    await mkdir(path.join(directory, ownerId), { recursive: true });
+    for (const size of IMAGE_SIZES) {
+      const temporaryPath = path.join(temporaryDirectory, randomUUID());
+      await writeFile(temporaryPath, image[size], { flush: true });
+      await rename(temporaryPath, getPath(ownerId, imageId, size));
+    }
+  }
+
   return {
-    async save(ownerId, imageId, image) {
-      await mkdir(path.join(directory, ownerId), { recursive: true });
-      for (const size of IMAGE_SIZES) {
-        const temporaryPath = path.join(temporaryDirectory, randomUUID());
-        await writeFile(temporaryPath, image[size], { flush: true });
-        await rename(temporaryPath, getPath(ownerId, imageId, size));
-      }
-    },
+    save: (ownerId, imageId, image) => writeImage(ownerId, imageId, image).catch(throwUnavailable),
     read: (ownerId, imageId, size) => readFile(getPath(ownerId, imageId, size)).catch(ignoreMissingFile),
     async listMissing(ownerId, imageIds) {
       const stats = await Promise.all(

@@ -29,7 +29,7 @@ export async function openAccount(dependencies: AccountDependencies, key: string
     accountStorage,
     publicApi: createApiClient(dependencies, { closeSignal }),
     createId,
-    onNewUser: () => requeueAllRecords(database),
+    onNewGuest: () => requeueAllRecords(database),
   });
   const api = createApiClient(dependencies, { authorize: session.authorize, closeSignal });
   const sync = startAccountSync({ ...dependencies, accountKey: key, database, api });

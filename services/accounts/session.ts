@@ -24,8 +24,8 @@ interface SessionOptions {
   accountStorage: AccountStorage;
   publicApi: ApiClient;
   createId(): string;
-  /** Called before the session adopts a server user that it did not have, and that holds none of the records. */
-  onNewUser(): Promise<void>;
+  /** Called before the session adopts a newly registered guest, for which the server holds no records. */
+  onNewGuest(): Promise<void>;
 }
 
 export function isGuestUser(user: User | null): boolean {
@@ -37,7 +37,7 @@ export async function openSession({
   accountStorage,
   publicApi,
   createId,
-  onNewUser,
+  onNewGuest,
 }: SessionOptions): Promise<Session> {
   const storedUser = await accountStorage.readUser();
   const state = createStore<SessionState>(() => ({ user: storedUser, hasEnded: false }));
@@ -85,8 +85,8 @@ export async function openSession({
 
   async function requestAccessToken(): Promise<string> {
     const { user, token } = await requestSession();
-    if (user.id !== state.getState().user?.id) {
-      await onNewUser();
+    if (user.isGuest && user.id !== state.getState().user?.id) {
+      await onNewGuest();
     }
     await setUser(user);
     return token;

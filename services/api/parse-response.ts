@@ -3,6 +3,7 @@ import type { z } from "zod";
 import { errorResponseSchema } from "@/domain/api/common";
 import { ApiError, ConnectionError } from "./api-error";
 
+const CONTENT_TOO_LARGE = 413;
 const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
 function parseJson(text: string): unknown {
@@ -15,6 +16,9 @@ export function createResponseError(status: number, body: string): ApiError | Co
   const { data } = errorResponseSchema.safeParse(parseJson(body));
   if (data) {
     return new ApiError(status, data.error.code, data.error.message);
+  }
+  if (status === CONTENT_TOO_LARGE) {
+    return new ApiError(status, "too_large", "This is too large to send.");
   }
   const isGatewayFailure = status >= 500 && status !== NETWORK_AUTHENTICATION_REQUIRED;
   return new ConnectionError(isGatewayFailure ? "unreachable" : "intercepted");

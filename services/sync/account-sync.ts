@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Photo } from "@/domain/records";
 import { UserFacingError } from "@/domain/user-facing-error";
+import { ConnectionError } from "@/services/api/api-error";
 import type { RecordTables } from "@/store/record-store";
 import { listPhotoFiles, removeDeletedPhotoFiles } from "./photo-cleanup";
 import { createPhotoDownloads, type PhotoDownloads } from "./photo-downloads";
@@ -11,6 +12,7 @@ import type { SyncContext } from "./sync-context";
 
 /** Batches a burst of edits, and keeps sync out of the screen transition that follows a save or a start. */
 const CHANGE_DELAY_MS = 500;
+const FOREGROUND_TIMEOUT_MS = 30_000;
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -26,6 +28,8 @@ export interface AccountSync {
   readonly downloads: PhotoDownloads;
   /** Starts a sync in the background at once, even during a backoff. */
   requestSync(): void;
+  /** Starts a sync in the background, unless one is scheduled or a backoff is running. */
+  pollServer(): void;
   /** Syncs the records, then uploads every waiting photo, failed ones included. */
   syncNow(): Promise<void>;
   /** Resolves when the server holds the grave, its people and its photos. Rejects with a `UserFacingError`. */
@@ -39,6 +43,14 @@ export function listWaitingPhotos({ photos, graves }: Pick<RecordTables, "photos
   return photos
     .list()
     .filter(({ graveId, uploadState }) => uploadState && uploadState !== "uploaded" && graves.get(graveId));
+}
+
+/** Stops waiting sooner than a transfer times out, because the user is watching. `run` continues. */
+function waitWithTimeout(run: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(() => reject(new ConnectionError("timeout")), FOREGROUND_TIMEOUT_MS);
+    void run.then(resolve, reject).finally(() => clearTimeout(timeout));
+  });
 }
 
 /** Records, uploads, downloads and file cleanup are separate tasks, so a slow photo never delays a record. */
@@ -56,7 +68,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
   const getWaitingPhotos = (): Photo[] => listWaitingPhotos(database.records.getState());
   /** Listing the photo directory is slow on a phone, so it is skipped while no relevant record has changed. */
   let mayLackFiles = true;
-  const deletedIds = new Set<string>();
+  let shouldRetryFailedPhotos = true;
 
   function reportDefect(error: unknown): void {
     if (!(error instanceof UserFacingError)) {
@@ -64,15 +76,18 @@ export function startAccountSync(context: SyncContext): AccountSync {
     }
   }
 
+  async function uploadFiles(): Promise<void> {
+    if (shouldRetryFailedPhotos) {
+      shouldRetryFailedPhotos = false;
+      await uploads.requeuePhotos(getWaitingPhotos().map(({ id }) => id));
+    }
+    await uploads.uploadPending();
+  }
+
   async function downloadFiles(): Promise<void> {
     mayLackFiles = false;
-    try {
-      if (!(await downloads.downloadOfflineFiles())) {
-        throw new UserFacingError("Some photos have not been uploaded from your other device yet.");
-      }
-    } catch (error) {
-      mayLackFiles = true;
-      throw error;
+    if (!(await downloads.downloadOfflineFiles())) {
+      throw new UserFacingError("Some photos have not been uploaded from your other device yet.");
     }
   }
 
@@ -97,13 +112,12 @@ export function startAccountSync(context: SyncContext): AccountSync {
   }
 
   const recordTask = createRetryingTask(syncRecords, reportDefect);
-  const uploadTask = createRetryingTask(uploads.uploadPending, reportDefect);
+  const uploadTask = createRetryingTask(uploadFiles, reportDefect);
   const downloadTask = createRetryingTask(downloadFiles, reportDefect);
-  const cleanupTask = createRetryingTask(() => removeDeletedPhotoFiles(context, deletedIds), reportDefect);
+  const cleanupTask = createRetryingTask(() => removeDeletedPhotoFiles(context), reportDefect);
 
   const unsubscribe = database.records.subscribeToBatches(({ graves = [], photos = [], trips = [] }) => {
     mayLackFiles ||= graves.length + photos.length + trips.length > 0;
-    [...graves, ...photos].forEach(({ id, deletedAt }) => (deletedAt ? deletedIds.add(id) : deletedIds.delete(id)));
     if ([...graves, ...photos].some(({ deletedAt }) => deletedAt)) {
       cleanupTask.schedule(CHANGE_DELAY_MS);
     }
@@ -119,14 +133,19 @@ export function startAccountSync(context: SyncContext): AccountSync {
   return {
     status,
     downloads,
-    requestSync: () => void recordTask.run(),
+    requestSync() {
+      mayLackFiles = true;
+      void recordTask.run();
+    },
+    pollServer: () => recordTask.schedule(0),
     async syncNow() {
-      await uploads.requeuePhotos(getWaitingPhotos().map(({ id }) => id));
+      mayLackFiles = true;
+      shouldRetryFailedPhotos = true;
       await recordTask.run();
       await uploadTask.run();
     },
     async ensureGraveOnServer(graveId) {
-      await recordTask.run();
+      await waitWithTimeout(recordTask.run());
       const photos = getWaitingPhotos().filter((photo) => photo.graveId === graveId);
       for (const { id } of photos) {
         await uploads.uploadPhoto(id);
@@ -135,7 +154,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
     async isEverythingOnServer() {
       const files = await listPhotoFiles(context);
       const { photos } = database.records.getState();
-      const hasDraftPhoto = files.some(({ photoId }) => !photos.get(photoId) && !deletedIds.has(photoId));
+      const hasDraftPhoto = files.some(({ photoId }) => !photos.get(photoId) && !database.isDeleted("photos", photoId));
       return database.countUnsynced() === 0 && getWaitingPhotos().length === 0 && !hasDraftPhoto;
     },
     async stop() {

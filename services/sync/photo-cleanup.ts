@@ -10,11 +10,11 @@ export async function listPhotoFiles({
 }
 
 /** Goes by tombstones, so a file that only a form draft or a favor's proof references is never removed. */
-export async function removeDeletedPhotoFiles(context: SyncContext, deletedIds: ReadonlySet<string>): Promise<void> {
+export async function removeDeletedPhotoFiles(context: SyncContext): Promise<void> {
   const { database, photoFiles } = context;
   for (const { name, photoId } of await listPhotoFiles(context)) {
     const photo = database.records.getState().photos.get(photoId);
-    if (deletedIds.has(photo?.graveId ?? photoId)) {
+    if (photo ? database.isDeleted("graves", photo.graveId) : database.isDeleted("photos", photoId)) {
       await photoFiles.remove(name);
     }
   }

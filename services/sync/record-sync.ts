@@ -54,6 +54,13 @@ export function createRecordSync(
     return page;
   }
 
+  /** Most polls carry nothing, and an empty write would still notify every subscriber. */
+  async function applyVersions(batch: RecordBatch): Promise<void> {
+    if (TABLE_NAMES.some((name) => batch[name]?.length)) {
+      await database.applyServerVersions(batch);
+    }
+  }
+
   async function acknowledgePage(page: RecordsByTable, refusals: SyncResponse["refusals"]): Promise<void> {
     const refusedRecords = new Set<SyncedRecord>();
     for (const { tableName, index, message } of refusals) {
@@ -64,7 +71,7 @@ export function createRecordSync(
       }
     }
     const accepted = TABLE_NAMES.map((name) => [name, page[name]?.filter((record) => !refusedRecords.has(record))]);
-    await database.applyServerVersions(Object.fromEntries(accepted) as RecordBatch);
+    await applyVersions(Object.fromEntries(accepted) as RecordBatch);
   }
 
   /** The cursor is written last, so a kill at any point only repeats the page. Resolves to `hasMore`. */
@@ -75,7 +82,7 @@ export function createRecordSync(
       timeoutMs: TRANSFER_TIMEOUT_MS,
     });
     const clockOffsetMs = Date.parse(response.serverTime) - getNowMs();
-    await database.applyServerVersions(response.records);
+    await applyVersions(response.records);
     await onPhotosMissing(response.missingPhotoIds);
     await acknowledgePage(page, response.refusals);
     if (response.cursor !== previous.cursor || Math.abs(clockOffsetMs - previous.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
