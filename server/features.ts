@@ -1,8 +1,10 @@
 import { createAccountsFeature } from "./accounts/routes";
 import { createCemeteriesFeature } from "./cemeteries/routes";
 import type { Feature, ServerContext } from "./context";
+import { createFavorsFeature } from "./favors/routes";
 import { createPhotosFeature } from "./photos/routes";
 import { createShareFeature } from "./share/routes";
+import { createPushFeature } from "./push/routes";
 import { createSyncFeature } from "./sync/routes";
 
 export function createFeatures(context: ServerContext): Feature[] {
@@ -11,7 +13,9 @@ export function createFeatures(context: ServerContext): Feature[] {
     createSyncFeature(context),
     createShareFeature(context),
     createCemeteriesFeature(context),
-    // Hooks run in this order. Photos are last, because a rollback cannot restore a removed file.
+    createPushFeature(context),
+    // Hooks run in this order. Favors and photos are last, because a rollback cannot restore a removed file.
+    createFavorsFeature(context),
     createPhotosFeature(context),
   ];
 }

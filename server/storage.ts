@@ -2,12 +2,16 @@ import type { IRateLimiterOptions, RateLimiterAbstract } from "rate-limiter-flex
 import type { CodeRepository, SessionRepository, UserRepository } from "./accounts/repositories";
 import type { CemeteryRepository } from "./cemeteries/repository";
 import type { ShareLinkRepository } from "./share/repository";
+import type { FavorRepository } from "./favors/repository";
+import type { InboxRepository } from "./push/repository";
 import type { RecordRepository } from "./sync/repository";
 
 export interface Repositories {
   users: UserRepository;
   sessions: SessionRepository;
   codes: CodeRepository;
+  favors: FavorRepository;
+  inbox: InboxRepository;
   records: RecordRepository;
   shareLinks: ShareLinkRepository;
   cemeteries: CemeteryRepository;

@@ -5,6 +5,8 @@ import { createSessionRepository } from "../accounts/session-sql";
 import { createUserRepository } from "../accounts/user-sql";
 import { createCemeteryRepository } from "../cemeteries/sql";
 import { createShareLinkRepository } from "../share/sql";
+import { createFavorRepository } from "../favors/sql";
+import { createInboxRepository } from "../push/sql";
 import type { Repositories, Storage } from "../storage";
 import { createRecordRepository } from "../sync/sql";
 import { createPool, type Database, runTransaction, wrapConnection } from "./connection";
@@ -14,6 +16,8 @@ function createRepositories(database: Database): Repositories {
     users: createUserRepository(database),
     sessions: createSessionRepository(database),
     codes: createCodeRepository(database),
+    favors: createFavorRepository(database),
+    inbox: createInboxRepository(database),
     records: createRecordRepository(database),
     shareLinks: createShareLinkRepository(database),
     cemeteries: createCemeteryRepository(database),

@@ -1,6 +1,7 @@
 import { uniq } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 import { accountRules } from "./access/accounts";
+import { favorRules } from "./access/favors";
 import { recordRules } from "./access/records";
 import { describeOnEachStorage } from "./support/test-server";
 
@@ -8,7 +9,7 @@ import { describeOnEachStorage } from "./support/test-server";
  * A rule is `{ route, statuses, prepareRequest? }`. `statuses` holds the expected status for each role.
  * `prepareRequest({ server, owner })` creates what the route needs and returns `{ path?, body? }`.
  */
-const RULES = [...accountRules, ...recordRules];
+const RULES = [...accountRules, ...favorRules, ...recordRules];
 
 const ROLES = ["nobody", "guest", "otherUser", "owner"];
 

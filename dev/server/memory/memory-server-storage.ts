@@ -2,6 +2,8 @@ import { Mutex } from "es-toolkit";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Repositories, Storage } from "@/server/storage";
 import { createMemoryCodes, createMemorySessions, createMemoryUsers } from "./accounts";
+import { createMemoryFavors } from "./favors";
+import { createMemoryInbox } from "./inbox";
 import { createMemoryDatabase } from "./memory-database";
 import { createMemoryCemeteries, createMemoryRecords } from "./records";
 import { createMemoryShareLinks } from "./share-links";
@@ -14,6 +16,8 @@ export function createMemoryServerStorage(): Storage {
     users: createMemoryUsers(database),
     sessions: createMemorySessions(database),
     codes: createMemoryCodes(),
+    favors: createMemoryFavors(database, () => repositories),
+    inbox: createMemoryInbox(database),
     records: createMemoryRecords(database),
     shareLinks: createMemoryShareLinks(database),
     cemeteries: createMemoryCemeteries(database),

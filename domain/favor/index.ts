@@ -1,0 +1,3 @@
+export * from "./deadline";
+export * from "./proximity";
+export * from "./state-machine";
