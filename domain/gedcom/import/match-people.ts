@@ -87,6 +87,22 @@ async function matchByIdentity(state: MatchState, onProgress: ProgressHandler | 
   });
 }
 
+/** Matches the people of two lists who have equal keys. People who share a key are paired in list order. */
+function matchByKey(
+  state: MatchState,
+  importedPeople: readonly FamilyMember[],
+  existingPeople: readonly Person[],
+  getKey: (person: FamilyMember) => string,
+): void {
+  const existingByKey = groupBy([...existingPeople].reverse(), getKey);
+  for (const imported of importedPeople) {
+    const existing = existingByKey[getKey(imported)]?.pop();
+    if (existing) {
+      addConfidentMatch(state, imported, existing);
+    }
+  }
+}
+
 function listUnmatchedRelatives<T>(side: MatchSide<T>, personId: string, group: keyof Relatives): T[] {
   return side.family.getRelatives(personId)[group].flatMap((link) => side.unmatchedById.get(link.personId) ?? []);
 }
@@ -94,18 +110,11 @@ function listUnmatchedRelatives<T>(side: MatchSide<T>, personId: string, group: 
 /** Matches the relatives of a matched pair who have the same role and name. Equal dates take precedence. */
 function matchRelatives(state: MatchState, importedId: string, existingId: string): void {
   for (const group of RELATIVE_GROUPS) {
-    for (const relative of listUnmatchedRelatives(state.imported, importedId, group)) {
-      const key = getIdentityKey(relative);
-      const candidates = listUnmatchedRelatives(state.existing, existingId, group);
-      const match = candidates.find((candidate) => getIdentityKey(candidate) === key && candidate.sex === relative.sex);
-      if (match) {
-        addConfidentMatch(state, relative, match);
-      }
-    }
-    for (const relative of listUnmatchedRelatives(state.imported, importedId, group)) {
-      const duplicates = findLikelyDuplicates(relative, () =>
-        listUnmatchedRelatives(state.existing, existingId, group),
-      );
+    const listImported = (): FamilyMember[] => listUnmatchedRelatives(state.imported, importedId, group);
+    const listExisting = (): Person[] => listUnmatchedRelatives(state.existing, existingId, group);
+    matchByKey(state, listImported(), listExisting(), (person) => `${getIdentityKey(person)}/${person.sex}`);
+    for (const relative of listImported()) {
+      const duplicates = findLikelyDuplicates(relative, listExisting);
       if (duplicates.length === 1) {
         addConfidentMatch(state, relative, duplicates[0]);
       }
@@ -115,17 +124,6 @@ function matchRelatives(state: MatchState, importedId: string, existingId: strin
 
 function getDetailsKey(person: FamilyMember): string {
   return JSON.stringify([getIdentityKey(person), person.sex, person.birthPlace, person.deathPlace, person.notes]);
-}
-
-/** Matches the remaining people whose details are equal, in file order. */
-function matchByDetails(state: MatchState): void {
-  const existingByKey = groupBy(Array.from(state.existing.unmatchedById.values()).reverse(), getDetailsKey);
-  for (const imported of state.imported.unmatchedById.values()) {
-    const existing = existingByKey[getDetailsKey(imported)]?.pop();
-    if (existing) {
-      addConfidentMatch(state, imported, existing);
-    }
-  }
 }
 
 /** Returns the first of the matches with the most dates on both sides, or nothing for an empty list. */
@@ -200,7 +198,7 @@ export async function matchPeople(
   );
   // When most of the file is matched, it is a new export of the same tree, and equal details are evidence enough.
   if (unmatchedImported.size < contents.people.length / 2) {
-    matchByDetails(state);
+    matchByKey(state, Array.from(unmatchedImported.values()), Array.from(unmatchedExisting.values()), getDetailsKey);
   }
   const uncertainMatches = await listUncertainMatches(state, search, scaleProgress(onProgress, 0.6, 1));
   return { knownIds, matches: [...uncertainMatches, ...state.matches] };

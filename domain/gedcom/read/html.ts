@@ -8,7 +8,7 @@ export function isHtml(text: string): boolean {
 export function convertHtmlToText(html: string): string {
   const text = html
     .replace(/<br ?\/?>|<\/(?:p|div|li|tr|h\d)>/gi, "\n")
-    .replace(/<a\s[^<>]*?href="([^"<>]*)"[^<>]*>([^<>]*)/gi, (_link, url, label) =>
+    .replace(/<a\s[^<>]{0,500}?href="([^"<>]*)"[^<>]*>([^<>]*)/gi, (_link, url, label) =>
       label === url ? url : `${label} (${url})`,
     )
     .replace(/<\/?[a-z][a-z\d]*(?:[\s/][^<>]*)?>/gi, "")
