@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import type { LifeDate } from "../../life-date";
 import { sanitizeText } from "../../records";
 import { SYSTEM_ID } from "../conventions";
 import type { GedcomWarning, GedcomWarningKind } from "../types";
@@ -13,10 +13,9 @@ const SPECIAL_CHARACTER = /[^ -?A-~]/;
 export class ReadContext {
   /** Candlewalk's own values are read verbatim, so that an export reads back unchanged. */
   isOwnExport = false;
-  /** Memoized per file, because the same years and dates recur. */
-  readonly parseDate = memoize(parseGedcomDate);
   /** GEDCOM 5.5 doubles every "@". GEDCOM 7 doubles only one that starts a line. */
   private escapedAtSign = /@@/g;
+  private readonly dateCache = new Map<string, LifeDate | null>();
   private readonly warningCounts = new Map<GedcomWarningKind, number>();
 
   constructor(private readonly isAnsel: boolean) {}
@@ -51,6 +50,16 @@ export class ReadContext {
     }
     const text = this.readText(node);
     return this.isOwnExport ? text : text.replace(/\s{2,}|[^\S ]/g, " ").normalize("NFC");
+  }
+
+  /** Returns `null` when a `LifeDate` cannot hold the value. Cached, because the same years and dates recur. */
+  readDate(node: GedcomNode): LifeDate | null {
+    let date = this.dateCache.get(node.value);
+    if (date === undefined) {
+      date = parseGedcomDate(this.isAnsel ? decodeAnsel(node.value) : node.value);
+      this.dateCache.set(node.value, date);
+    }
+    return date;
   }
 
   addWarning(kind: GedcomWarningKind, count = 1): void {

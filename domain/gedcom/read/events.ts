@@ -16,20 +16,22 @@ export const DEATH_FIELDS = {
   qualifier: "deathQualifier",
   place: "deathPlace",
 } as const;
+type LifeEventFields = typeof BIRTH_FIELDS | typeof DEATH_FIELDS;
 
 /** A longer description of a burial is prose, not the name of a cemetery. */
 const MAX_CEMETERY_NAME_LENGTH = 100;
+const EMPTY_JURISDICTION = /^,|, ?(,|$)/;
 
 interface EventDetails {
   description: string;
-  date: string;
+  dateNode: GedcomNode | undefined;
   place: string;
   address: string;
 }
 
 /** Removes the empty levels of a place hierarchy, as in ", , Ohio, USA". */
 function removeEmptyJurisdictions(place: string): string {
-  return /^,|, ?(,|$)/.test(place)
+  return place.includes(",") && EMPTY_JURISDICTION.test(place)
     ? place
         .split(",")
         .map((jurisdiction) => jurisdiction.trim())
@@ -49,14 +51,15 @@ function readEventDetails(node: GedcomNode, label: string, draft: IndividualDraf
   const details: EventDetails = {
     // "Y" only asserts that the event happened.
     description: description === "Y" ? "" : description,
-    date: "",
+    dateNode: undefined,
     place: "",
     address: "",
   };
-  for (const child of node.children) {
+  for (let childIndex = 0; childIndex < node.children.length; childIndex++) {
+    const child = node.children[childIndex];
     switch (child.tag) {
       case "DATE":
-        details.date = context.readLine(child);
+        details.dateNode = child;
         if (child.children.length > 0) {
           addFactLine(draft, `${label} date as written`, context.readLine(findChild(child, "PHRASE")));
         }
@@ -99,35 +102,53 @@ function setPlace(
   }
 }
 
-/** Reads a `BIRT` or `DEAT` structure. A date that its field cannot hold keeps its original text in the notes. */
+function addDateLine(node: GedcomNode | undefined, label: string, draft: IndividualDraft, context: ReadContext): void {
+  const text = context.readLine(node);
+  if (text !== "") {
+    addFactLine(draft, `${label} date`, text);
+    context.addWarning("dateInNotes");
+  }
+}
+
+/** The first date that the field can hold fills it. Any different date keeps its original text in the notes. */
+function setDate(node: GedcomNode, fields: LifeEventFields, draft: IndividualDraft, context: ReadContext): void {
+  const { person } = draft;
+  const lifeDate = context.readDate(node);
+  if (lifeDate && person[fields.date] === undefined) {
+    person[fields.date] = lifeDate.date;
+    if (lifeDate.qualifier) {
+      person[fields.qualifier] = lifeDate.qualifier;
+    }
+  } else if (!lifeDate || lifeDate.date !== person[fields.date] || lifeDate.qualifier !== person[fields.qualifier]) {
+    addDateLine(node, fields.label, draft, context);
+  }
+}
+
+/** Reads a `BIRT` or `DEAT` structure. */
 export function readLifeEvent(
   node: GedcomNode,
-  fields: typeof BIRTH_FIELDS | typeof DEATH_FIELDS,
+  fields: LifeEventFields,
   draft: IndividualDraft,
   context: ReadContext,
 ): void {
-  const { person } = draft;
-  const { description, date, place, address } = readEventDetails(node, fields.label, draft, context);
-  if (date !== "") {
-    const lifeDate = context.parseDate(date);
-    if (lifeDate && person[fields.date] === undefined) {
-      person[fields.date] = lifeDate.date;
-      if (lifeDate.qualifier) {
-        person[fields.qualifier] = lifeDate.qualifier;
-      }
-    } else if (!lifeDate || lifeDate.date !== person[fields.date] || lifeDate.qualifier !== person[fields.qualifier]) {
-      addFactLine(draft, `${fields.label} date`, date);
-      context.addWarning("dateInNotes");
-    }
+  const { description, dateNode, place, address } = readEventDetails(node, fields.label, draft, context);
+  if (dateNode) {
+    setDate(dateNode, fields, draft, context);
   }
-  setPlace(fields.place, fields.label, place, draft, context);
-  setPlace(fields.place, fields.label, address, draft, context);
-  addFactLine(draft, fields.label, description);
+  if (place) {
+    setPlace(fields.place, fields.label, place, draft, context);
+  }
+  if (address) {
+    setPlace(fields.place, fields.label, address, draft, context);
+  }
+  if (description) {
+    addFactLine(draft, fields.label, description);
+  }
 }
 
 /** Reads a `BURI` structure. Ancestry and Family Tree Maker name the cemetery in its value, RootsMagic in `ADDR`. */
 export function readBurial(node: GedcomNode, draft: IndividualDraft, context: ReadContext): void {
-  const { description, date, place, address } = readEventDetails(node, "Burial", draft, context);
+  const { description, dateNode, place, address } = readEventDetails(node, "Burial", draft, context);
   const isCemeteryName = address === "" && description.length <= MAX_CEMETERY_NAME_LENGTH;
   const cemetery = isCemeteryName ? description : address;
   const fullPlace = place.includes(cemetery) ? place : removeEmptyJurisdictions(`${cemetery}, ${place}`);
@@ -137,10 +158,7 @@ export function readBurial(node: GedcomNode, draft: IndividualDraft, context: Re
   }
   setPlace("burialPlace", "Burial", fullPlace, draft, context);
   addFactLine(draft, "Burial", isCemeteryName ? "" : description);
-  if (date !== "") {
-    addFactLine(draft, "Burial date", date);
-    context.addWarning("dateInNotes");
-  }
+  addDateLine(dateNode, "Burial", draft, context);
 }
 
 /** Sets the approximate coordinates of the person's burial place, from its `MAP` or from the file's place records. */
@@ -167,6 +185,6 @@ export function readEventIntoNotes(
   draft: IndividualDraft,
   context: ReadContext,
 ): void {
-  const { description, date, place, address } = readEventDetails(node, label, draft, context);
-  addFactLine(draft, label, [description, date, address, place].filter(Boolean).join(", "));
+  const { description, dateNode, place, address } = readEventDetails(node, label, draft, context);
+  addFactLine(draft, label, [description, context.readLine(dateNode), address, place].filter(Boolean).join(", "));
 }

@@ -39,7 +39,8 @@ export function readFamily(record: GedcomNode, context: ReadContext): FamilyDraf
     noteNodes: [],
     isMarried: true,
   };
-  for (const node of record.children) {
+  for (let nodeIndex = 0; nodeIndex < record.children.length; nodeIndex++) {
+    const node = record.children[nodeIndex];
     if (node.tag === "CHIL" || node.tag === "HUSB" || node.tag === "WIFE") {
       family.memberNodes.push(node);
     } else if (isNote(node)) {
@@ -98,7 +99,8 @@ export function linkMembers(
   individualsByXref: ReadonlyMap<string, IndividualDraft>,
   context: ReadContext,
 ): void {
-  for (const node of family.memberNodes) {
+  for (let nodeIndex = 0; nodeIndex < family.memberNodes.length; nodeIndex++) {
+    const node = family.memberNodes[nodeIndex];
     const member = resolvePointer(node, individualsByXref, context);
     if (member && node.tag === "CHIL") {
       addChild(family, member, node);
@@ -114,7 +116,8 @@ export function linkFamilies(
   familiesByXref: ReadonlyMap<string, FamilyDraft>,
   context: ReadContext,
 ): void {
-  for (const node of individual.familyLinks) {
+  for (let nodeIndex = 0; nodeIndex < individual.familyLinks.length; nodeIndex++) {
+    const node = individual.familyLinks[nodeIndex];
     collectChildNotes(node, individual.noteNodes);
     const pointerNode = node.tag === "ADOP" ? findChild(node, "FAMC") : node;
     if (!pointerNode) {

@@ -20,7 +20,8 @@ export function readIndividual(record: GedcomNode, index: number, id: string, co
     burialLocation: undefined,
   };
   const nameNodes: GedcomNode[] = [];
-  for (const node of record.children) {
+  for (let nodeIndex = 0; nodeIndex < record.children.length; nodeIndex++) {
+    const node = record.children[nodeIndex];
     switch (node.tag) {
       case "NAME":
       case "_MARNM":

@@ -80,7 +80,8 @@ function readNamePieces(name: Name, node: GedcomNode, draft: IndividualDraft, co
 
 function listNames(nodes: readonly GedcomNode[], draft: IndividualDraft, context: ReadContext): Name[] {
   const names: Name[] = [];
-  for (const node of nodes) {
+  for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
+    const node = nodes[nodeIndex];
     const text = context.readLine(node);
     const name = node.tag === "NAME" ? parseName(text, "") : parseMarriedName(text);
     names.push(name);
@@ -95,33 +96,44 @@ function formatName({ prefix, given, surname, suffix }: Name): string {
   return [given.startsWith(prefix) ? "" : prefix, given, surname, suffix].filter(Boolean).join(" ");
 }
 
-/** Sets the given, family and birth names. A married name becomes the family name. Other names go to the notes. */
-export function readNames(nodes: readonly GedcomNode[], draft: IndividualDraft, context: ReadContext): void {
-  const names = listNames(nodes, draft, context);
+/** The first married surname becomes the family name. */
+function selectNameFields(
+  names: readonly Name[],
+  isOwnExport: boolean,
+): { given: string; familyName: string; birthName: string } {
   let given = "";
   let birthSurname = "";
   let marriedSurname: string | undefined;
   let untypedSurname = "";
-  for (const name of names) {
+  for (let nameIndex = 0; nameIndex < names.length; nameIndex++) {
+    const name = names[nameIndex];
     given ||= name.given;
     if (name.type === "birth" || name.type === "maiden") {
       birthSurname ||= name.surname;
     } else if (name.type === "") {
       untypedSurname ||= name.surname;
-    } else if (name.type === "married" && (name.surname !== "" || context.isOwnExport)) {
+    } else if (name.type === "married" && (name.surname !== "" || isOwnExport)) {
       marriedSurname ??= name.surname;
     }
   }
   const familyName = marriedSurname ?? (names[0]?.surname || birthSurname || untypedSurname);
-  const birthName = birthSurname || untypedSurname;
+  const formerName = birthSurname || untypedSurname;
+  const distinctFormerName = formerName === familyName ? "" : formerName;
+  return { given, familyName, birthName: isOwnExport ? birthSurname : distinctFormerName };
+}
 
+/** Sets the given, family and birth names. Other names go to the notes. */
+export function readNames(nodes: readonly GedcomNode[], draft: IndividualDraft, context: ReadContext): void {
+  const names = listNames(nodes, draft, context);
+  const { given, familyName, birthName } = selectNameFields(names, context.isOwnExport);
   const { person } = draft;
   person.givenName = fitField(given, MAX_NAME_LENGTH, "Given names", draft, context);
   person.familyName = fitField(familyName, MAX_NAME_LENGTH, "Family name", draft, context);
-  if (birthName && (birthName !== familyName || (context.isOwnExport && birthSurname))) {
+  if (birthName) {
     person.birthName = fitField(birthName, MAX_NAME_LENGTH, "Birth name", draft, context);
   }
-  for (const name of names) {
+  for (let nameIndex = 0; nameIndex < names.length; nameIndex++) {
+    const name = names[nameIndex];
     const isInFields =
       (name.given === given || name.given === "") &&
       (name.surname === familyName || name.surname === birthName || name.surname === "");

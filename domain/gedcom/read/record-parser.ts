@@ -1,9 +1,10 @@
 import { assertWithinLimit, MAX_RECORD_LINES } from "../limits";
 import type { GedcomNode } from "./node";
 
-/** Captures level, xref, tag and value. A malformed line has only a value. Skips indentation and blank lines. */
-const LINE_PATTERN =
-  /\s*(?:(\d\d?)[ \t\xa0]+(?:(@[^@\r\n]+@)[ \t\xa0]+)?([A-Z][A-Z\d_]+|_\S+)(?:[ \t\xa0]|(?!\S)))?([^\r\n]*)/y;
+/** Captures the level, xref and tag. */
+const LINE_PREFIX_PATTERN = /^\s*(\d\d?)\s+(?:(@[^@]+@)\s+)?([A-Z][A-Z\d_]+|_\S+)(?!\S)/;
+/** Most lines start with one of a few prefixes of this length, so each is parsed once and cached. */
+const CACHE_KEY_LENGTH = "1 NAME ".length;
 const FREE_TEXT_TAGS = new Set(["NOTE", "SNOTE", "TEXT", "PAGE", "PUBL", "TITL", "AUTH", "ADDR"]);
 
 /** Most nodes are leaves. Sharing one empty list saves an allocation per line. */
@@ -21,6 +22,13 @@ function appendChild(parent: GedcomNode, child: GedcomNode): void {
   }
 }
 
+interface LinePrefix {
+  readonly level: number;
+  readonly xref: string | undefined;
+  readonly tag: string;
+  readonly valueOffset: number;
+}
+
 interface RecordParserHandlers {
   onRecord(record: GedcomNode): void;
   onMalformedLine(): void;
@@ -36,6 +44,7 @@ interface RecordParser {
 export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHandlers): RecordParser {
   /** The latest node of each level. Entries past `openLevel` are stale. An empty record precedes the first line. */
   const openNodes: GedcomNode[] = [createEmptyNode()];
+  const prefixCache = new Map<string, LinePrefix>();
   let openLevel = 0;
   let recordLineCount = 0;
   let incompleteLine = "";
@@ -60,21 +69,33 @@ export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHa
     recordLineCount = 0;
   }
 
+  function parsePrefix(line: string): LinePrefix | undefined {
+    const match = LINE_PREFIX_PATTERN.exec(line);
+    if (!match) {
+      return undefined;
+    }
+    const prefix = { level: Number(match[1]), xref: match[2], tag: match[3], valueOffset: match[0].length + 1 };
+    if (prefix.valueOffset <= CACHE_KEY_LENGTH) {
+      prefixCache.set(line.slice(0, CACHE_KEY_LENGTH), prefix);
+    }
+    return prefix;
+  }
+
   function parseLines(text: string): void {
-    const linePattern = new RegExp(LINE_PATTERN);
-    for (let match = linePattern.exec(text); match?.[0]; match = linePattern.exec(text)) {
-      // Index access is several times faster than destructuring without a JIT.
-      const tag = match[3];
-      const value = match[4];
-      if (tag === undefined) {
-        if (value !== "") {
-          addMalformedLine(value);
+    const lines = text.replaceAll("\r\n", "\n").replaceAll("\r", "\n").split("\n");
+    for (let lineIndex = 0; lineIndex < lines.length; lineIndex++) {
+      const line = lines[lineIndex];
+      const prefix = prefixCache.get(line.slice(0, CACHE_KEY_LENGTH)) ?? parsePrefix(line);
+      if (prefix === undefined) {
+        if (line.trim() !== "") {
+          addMalformedLine(line);
         }
         continue;
       }
-      const level = +match[1];
+      const { level, xref, tag } = prefix;
+      const value = line.slice(prefix.valueOffset);
       if (level === 0) {
-        startRecord({ tag, xref: match[2], value, children: NO_CHILDREN });
+        startRecord({ tag, xref, value, children: NO_CHILDREN });
         continue;
       }
       const parentLevel = level > openLevel ? openLevel : level - 1;
@@ -84,7 +105,7 @@ export function createRecordParser({ onRecord, onMalformedLine }: RecordParserHa
       } else if (tag === "CONT") {
         parent.value += `\n${value}`;
       } else {
-        const node = { tag, xref: match[2], value, children: NO_CHILDREN };
+        const node = { tag, xref, value, children: NO_CHILDREN };
         appendChild(parent, node);
         openLevel = parentLevel + 1;
         openNodes[openLevel] = node;
