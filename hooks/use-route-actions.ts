@@ -57,7 +57,8 @@ export function useRouteActions({ trip, pendingStops }: TripDetails, { fix, stat
     const graveIds = await chooseStartOrder();
     if (graveIds) {
       await editTrip((current) => ({ ...setNextStops(current, graveIds), status: "active" }));
-      router.push(`/visit/${trip.id}`);
+      // Replacing the trip screen releases its map for the length of the walk.
+      router.replace(`/visit/${trip.id}`);
     }
   }
 

@@ -8,7 +8,6 @@ import { createStopMarkers } from "./stop-markers";
 export function RouteMap({ stops }: { stops: readonly ResolvedStop[] }): ReactElement {
   const mapRef = useRef<MapPanelHandle>(null);
   const routeShape = useRouteShape(stops.filter((stop) => stop.state !== "skipped").map((stop) => stop.grave));
-  const markers = createStopMarkers(stops);
 
   useEffect(() => {
     mapRef.current?.fitPositions(stops.map((stop) => stop.grave));
@@ -20,7 +19,7 @@ export function RouteMap({ stops }: { stops: readonly ResolvedStop[] }): ReactEl
       className="h-56 rounded-2xl"
       initialPositions={stops.map((stop) => stop.grave)}
       shapes={[routeShape]}
-      getMarkers={() => markers}
+      getMarkers={(viewport) => createStopMarkers(stops, viewport)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
-import { Button, DateField, RowGroup, Screen, ScreenFooter, Section, StackHeader } from "@/components/ui";
+import { AppText, Button, DateField, RowGroup, Screen, ScreenFooter, Section, StackHeader } from "@/components/ui";
 import { formatDistance } from "@/domain/geo";
 import { getRouteLengthM } from "@/domain/route";
 import { formatCount, joinDetails } from "@/domain/text";
@@ -61,7 +61,10 @@ export function TripPlan({ details }: { details: TripDetails }): ReactElement {
             </View>
           )}
           {isPlanned && <DateField label="Date" value={trip.plannedFor} onChange={changeDate} />}
-          <Section title={describeRemainingRoute(details)}>
+          <View className="gap-2">
+            <AppText role="heading" aria-level={2} variant="headline" className="px-1">
+              {describeRemainingRoute(details)}
+            </AppText>
             <View className="flex-row flex-wrap gap-2">
               {pendingStops.length > 1 && (
                 <Button
@@ -86,7 +89,7 @@ export function TripPlan({ details }: { details: TripDetails }): ReactElement {
               renderRow={(index) => renderStop(pendingStops[index])}
               onReorder={(graveIds) => editTrip((current) => setNextStops(current, graveIds))}
             />
-          </Section>
+          </View>
           {closedStops.length > 0 && (
             <Section title="Earlier stops">
               <RowGroup>{closedStops.map(renderStop)}</RowGroup>
@@ -99,7 +102,7 @@ export function TripPlan({ details }: { details: TripDetails }): ReactElement {
           label={isPlanned ? "Start" : "Continue visit"}
           icon="walk"
           disabled={pendingStops.length === 0}
-          onPress={isPlanned ? startVisit : () => router.push(`/visit/${trip.id}`)}
+          onPress={isPlanned ? startVisit : () => router.replace(`/visit/${trip.id}`)}
         />
       </ScreenFooter>
       {selectedStop && <StopSheet details={details} stop={selectedStop} onClose={() => setSelectedGraveId(null)} />}

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText, Icon, Spinner } from "@/components/ui";
 import { type Coordinates, formatDistance, getBearingDegrees, getDistanceM, type PositionFix } from "@/domain/geo";
 import { describeArrowDirection, describeBearing, isBearingReliable } from "@/domain/guidance";
-import { joinDetails } from "@/domain/text";
 import { useVisitStore } from "@/store/visit-store";
 import { CompassArrow } from "./compass-arrow";
 
@@ -31,7 +30,7 @@ export function DirectionReadout({ fix, target, hasCompass }: DirectionReadoutPr
   function describePosition(position: PositionFix): string {
     const direction = arrowDirection ?? describeBearing(getBearingDegrees(position, target));
     const accuracy = `GPS within ${formatDistance(position.accuracyM)}`;
-    return joinDetails(isAtTarget ? "Look around you" : direction, accuracy);
+    return [isAtTarget ? "Look around you" : direction, accuracy].join(isStacked ? " · " : "\n");
   }
 
   return (

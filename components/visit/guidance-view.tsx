@@ -38,9 +38,9 @@ export function GuidanceView({
   children,
   footer,
   headerActions,
-  ...mapProps
+  target,
+  stops,
 }: GuidanceViewProps): ReactElement {
-  const { target } = mapProps;
   const { fix, status } = position;
   const { top } = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
@@ -53,9 +53,9 @@ export function GuidanceView({
         <View className="z-10 bg-map-ground/85" style={PASS_THROUGH_STYLE}>
           <StackHeader title={title} actions={headerActions} />
         </View>
-        <GuidanceMap {...mapProps} fix={fix} topInset={top + HEADER_INSET} />
+        <GuidanceMap target={target} stops={stops} fix={fix} topInset={top + HEADER_INSET} />
       </View>
-      <ScrollView className="grow-0" contentContainerClassName="gap-3 px-4 pt-3">
+      <ScrollView style={{ flexGrow: 0 }} contentContainerClassName="gap-3 px-4 pt-3">
         {(fix || status === "searching") && (
           <DirectionReadout fix={fix} target={target} hasCompass={compass.isAvailable} />
         )}

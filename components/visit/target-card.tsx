@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { PhotoImage } from "@/components/photo/photo-image";
 import { Button, Card, ListRow } from "@/components/ui";
@@ -12,8 +12,15 @@ import { useGraveSummarizer } from "@/hooks/use-grave-summary";
 import { useGraveKinship } from "@/hooks/use-kinship";
 import { MovePinButton } from "./move-pin-button";
 
+interface TargetCardProps {
+  grave: Grave;
+  arrival: Arrival;
+  /** Further buttons for the row under the card. */
+  children?: ReactNode;
+}
+
 /** Identifies the grave over the last meters, and offers corrections for when the GPS or the pin is wrong. */
-export function TargetCard({ grave, arrival }: { grave: Grave; arrival: Arrival }): ReactElement {
+export function TargetCard({ grave, arrival, children }: TargetCardProps): ReactElement {
   const getSummary = useGraveSummarizer();
   const { title, people, photos } = getSummary(grave);
   const { fix } = arrival.position;
@@ -34,6 +41,7 @@ export function TargetCard({ grave, arrival }: { grave: Grave; arrival: Arrival 
           <Button label="I am at the grave" variant="plain" size="small" onPress={arrival.markArrived} />
         )}
         {fix && isWithinWalkingRange(fix, grave) && <MovePinButton grave={grave} fix={fix} />}
+        {children}
       </View>
     </View>
   );

@@ -12,18 +12,12 @@ import { GuidanceView } from "./guidance-view";
 import { TargetCard } from "./target-card";
 import { VisitStopsSheet } from "./visit-stops-sheet";
 
-/** Reads the stop to reopen from the trip itself, so it also works after a restart. */
-function UndoStopButton({ details: { trip, closedStops } }: { details: TripDetails }): ReactElement | null {
-  const editTrip = useTripEditor(trip.id);
-  const lastStop = closedStops.at(-1);
-  if (!lastStop) {
-    return null;
-  }
-  const reopenStop = (): Promise<void> => editTrip((current) => resumeAtStop(current, lastStop.graveId));
-  return <IconButton icon="undo" label="Undo last stop" onPress={reopenStop} />;
+interface StopGuidanceProps {
+  details: TripDetails;
+  onUndo: (() => Promise<void>) | undefined;
 }
 
-function StopGuidance({ details }: { details: TripDetails }): ReactElement {
+function StopGuidance({ details, onUndo }: StopGuidanceProps): ReactElement {
   const { trip, stops, closedStops, pendingStops } = details;
   const { grave, graveId } = pendingStops[0];
   const editTrip = useTripEditor(trip.id);
@@ -42,7 +36,6 @@ function StopGuidance({ details }: { details: TripDetails }): ReactElement {
       stops={stops}
       position={arrival.position}
       headerActions={<IconButton icon="numberedList" label="Show stops" onPress={() => setIsSheetOpen(true)} />}
-      mapActions={<UndoStopButton details={details} />}
       footer={
         <View className="flex-row gap-2">
           <Button
@@ -61,7 +54,9 @@ function StopGuidance({ details }: { details: TripDetails }): ReactElement {
         </View>
       }
     >
-      <TargetCard grave={grave} arrival={arrival} />
+      <TargetCard grave={grave} arrival={arrival}>
+        {onUndo && <Button label="Undo" aria-label="Undo last stop" variant="plain" size="small" onPress={onUndo} />}
+      </TargetCard>
       {isSheetOpen && (
         <VisitStopsSheet details={details} position={arrival.position} onClose={() => setIsSheetOpen(false)} />
       )}
@@ -71,16 +66,20 @@ function StopGuidance({ details }: { details: TripDetails }): ReactElement {
 
 export function VisitScreen({ tripId }: { tripId: string }): ReactElement {
   const details = useTripDetails(tripId);
+  const editTrip = useTripEditor(tripId);
   if (!details) {
     return <MissingRecordScreen recordName="trip" />;
   }
+  // Undo needs no history of its own, so it also works after a restart.
+  const lastStop = details.closedStops.at(-1);
+  const undoLastStop = lastStop && ((): Promise<void> => editTrip((trip) => resumeAtStop(trip, lastStop.graveId)));
   if (details.pendingStops.length > 0) {
-    return <StopGuidance details={details} />;
+    return <StopGuidance details={details} onUndo={undoLastStop} />;
   }
   return (
     <ScrollScreen
       title="Visit summary"
-      actions={<UndoStopButton details={details} />}
+      actions={undoLastStop && <IconButton icon="undo" label="Undo last stop" onPress={undoLastStop} />}
       footer={<Button label="Done" onPress={() => router.dismissTo("/trips")} />}
     >
       <TripSummary details={details} />
