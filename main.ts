@@ -12,23 +12,28 @@ import { createPhoneMapDevices } from "@/services/device/phone/map-devices";
 import { createPhoneNetwork } from "@/services/device/phone/network";
 import { phonePhotoFiles } from "@/services/device/phone/photo-files";
 import { phonePhotoLibrary } from "@/services/device/phone/photo-library";
+import { createPhonePushChannel } from "@/services/device/phone/push-channel";
 import { phoneSecureStorage } from "@/services/device/phone/secure-storage";
 import { phoneSharing } from "@/services/device/phone/sharing";
 import { phoneTextRecognizer } from "@/services/device/phone/text-recognizer";
 import { mount } from "./mount";
 
 const settings = readBuildSettings();
-
-mount({
+const ioDevices = {
   storage: AsyncStorage,
   secureStorage: phoneSecureStorage,
+  photoFiles: phonePhotoFiles,
   network: createPhoneNetwork(settings.apiUrl),
+};
+
+mount({
+  ...ioDevices,
+  push: createPhonePushChannel(ioDevices),
   location: phoneLocation,
   compass: phoneCompass,
   ...createPhoneMapDevices(settings.mapboxToken),
   camera: phoneCamera,
   photoLibrary: phonePhotoLibrary,
-  photoFiles: phonePhotoFiles,
   textRecognizer: phoneTextRecognizer,
   DatePicker: PhoneDatePicker,
   sharing: phoneSharing,

@@ -1,28 +1,46 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { readNotificationPreference, writeNotificationPreference } from "@/services/accounts/notification-preference";
+import { readNotificationPreference, writeNotificationPreference } from "@/services/push/notification-preference";
 import { useDevices } from "./use-app-services";
 
 const QUERY_KEY = ["notification-preference"];
 
 interface NotificationPreference {
   isEnabled: boolean;
+  /** The user wants notifications, but the system does not allow them. */
+  isBlocked: boolean;
   setIsEnabled(isEnabled: boolean): Promise<void>;
+  /** Shows the system's prompt if notifications are on. Call it when the user starts to wait for an update. */
+  requestPermission(): void;
 }
 
 export function useNotificationPreference(): NotificationPreference {
-  const { storage } = useDevices();
+  const { storage, push, crashReporter } = useDevices();
   const queryClient = useQueryClient();
   const { data } = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => readNotificationPreference(storage),
+    queryFn: async () => ({
+      isEnabled: await readNotificationPreference(storage),
+      permission: await push.getPermission(),
+    }),
     networkMode: "always",
-    staleTime: Infinity,
   });
+  const isEnabled = data?.isEnabled ?? false;
+  const reloadPreference = (): Promise<void> => queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+
   return {
-    isEnabled: data ?? false,
-    async setIsEnabled(isEnabled) {
-      await writeNotificationPreference(storage, isEnabled);
-      queryClient.setQueryData(QUERY_KEY, isEnabled);
+    isEnabled,
+    isBlocked: isEnabled && data?.permission === "denied",
+    async setIsEnabled(value) {
+      await writeNotificationPreference(storage, value);
+      await reloadPreference();
+      if (value) {
+        await push.requestPermission().then(reloadPreference);
+      }
+    },
+    requestPermission() {
+      if (isEnabled) {
+        push.requestPermission().then(reloadPreference, (error: unknown) => crashReporter?.reportError(error));
+      }
     },
   };
 }

@@ -19,6 +19,8 @@ export interface AppServices {
 export function startAppServices(devices: Devices): AppServices {
   onlineManager.setEventListener(devices.network.watchConnectivity);
   focusManager.setEventListener((setFocused) => {
+    // The background task launches the app without a state change.
+    setFocused(AppState.currentState !== "background");
     const subscription = AppState.addEventListener("change", (appState) => setFocused(appState !== "background"));
     return () => subscription.remove();
   });
@@ -29,6 +31,9 @@ export function startAppServices(devices: Devices): AppServices {
     if (previousState.status === "open") {
       // One account's cached responses must never be shown to the next.
       queryClient.clear();
+    }
+    if (state.status === "signedOut") {
+      devices.push.unregister().catch((error: unknown) => devices.crashReporter?.reportError(error));
     }
     if (state.status === "open" && state.account.database.wasRepaired) {
       void showDialog({ ...REPAIR_NOTICE, choices: [], cancelLabel: "OK" });

@@ -1,9 +1,13 @@
 import { useOfflinePackDownloads } from "@/hooks/use-offline-packs";
+import { useExpiredProofDraftCleanup } from "@/hooks/use-proof-draft";
+import { usePushMessages } from "@/hooks/use-push-messages";
 import { useInterruptedGraveReminder } from "@/hooks/use-unsaved-grave";
 
 /** Runs the effects that last as long as an account is open, without re-rendering the navigator. */
 export function AccountTasks(): null {
   useOfflinePackDownloads();
   useInterruptedGraveReminder();
+  usePushMessages();
+  useExpiredProofDraftCleanup();
   return null;
 }

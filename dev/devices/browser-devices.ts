@@ -10,6 +10,7 @@ import { browserNetwork } from "./network";
 import { browserOfflineMaps } from "./offline-maps";
 import { browserPhotoFiles } from "./photo-files";
 import { browserPhotoLibrary } from "./photo-library";
+import { browserPushChannel } from "./push-channel";
 import { browserSharing } from "./sharing";
 import { browserSecureStorage, browserStorage } from "./storage";
 import { browserTextRecognizer } from "./text-recognizer";
@@ -18,6 +19,7 @@ export const browserDevices: Devices = {
   storage: browserStorage,
   secureStorage: browserSecureStorage,
   network: browserNetwork,
+  push: browserPushChannel,
   location: simulatedLocation,
   compass: simulatedCompass,
   MapView: MapLibreView,

@@ -10,6 +10,7 @@ import type { Network } from "./network";
 import type { OfflineMaps } from "./offline-maps";
 import type { PhotoFiles } from "./photo-files";
 import type { PhotoLibrary } from "./photo-library";
+import type { PushChannel } from "./push-channel";
 import type { Sharing } from "./sharing";
 import type { TextRecognizer } from "./text-recognizer";
 
@@ -18,6 +19,7 @@ export interface Devices {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   network: Network;
+  push: PushChannel;
   location: LocationProvider;
   compass: Compass;
   MapView: MapViewComponent | null;

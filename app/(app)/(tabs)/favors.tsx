@@ -1,0 +1,1 @@
+export { FavorsScreen as default } from "@/components/favor/favors-screen";

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { ProofScreen } from "@/components/favor/proof-screen";
+
+export default function ProofRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ProofScreen favorId={id} />;
+}
