@@ -1,5 +1,6 @@
-import { OFFLINE_MESSAGE } from "@/services/api/api-error";
 import { UserFacingError } from "@/domain/user-facing-error";
+import { OFFLINE_MESSAGE } from "@/services/api/api-error";
+import { createId } from "@/services/create-id";
 import type { GoogleSignIn } from "@/services/device/google-sign-in";
 import { showDialog } from "@/store/dialog-store";
 import { browserNetwork } from "./network";
@@ -11,7 +12,10 @@ export const browserGoogleSignIn: GoogleSignIn = {
   async requestIdToken() {
     const email = await showDialog({
       title: "Choose a simulated Google account",
-      choices: TEST_ACCOUNTS.map((value) => ({ label: value, value, style: "secondary" })),
+      choices: [
+        ...TEST_ACCOUNTS.map((value) => ({ label: value, value, style: "secondary" as const })),
+        { label: "A new account", value: `${createId().slice(0, 8)}@gmail.example`, style: "secondary" },
+      ],
     });
     if (!email) {
       return null;

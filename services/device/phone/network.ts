@@ -1,5 +1,10 @@
-import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import type { Network } from "../network";
+
+/** An unknown state counts as online, so requests are still attempted. */
+function isOnline(state: NetworkState): boolean {
+  return state.isConnected !== false;
+}
 
 export function createPhoneNetwork(apiUrl: string): Network {
   return {
@@ -9,16 +14,15 @@ export function createPhoneNetwork(apiUrl: string): Network {
       let hasReceivedEvent = false;
       const subscription = addNetworkStateListener((state) => {
         hasReceivedEvent = true;
-        onChange(state.isConnected !== false);
+        onChange(isOnline(state));
       });
-      getNetworkStateAsync()
-        .then((state) => {
+      void getNetworkStateAsync()
+        .then(isOnline, () => true)
+        .then((initialIsOnline) => {
           if (!hasReceivedEvent) {
-            onChange(state.isConnected !== false);
+            onChange(initialIsOnline);
           }
-        })
-        // An unknown state counts as online, so requests are still attempted.
-        .catch(() => onChange(true));
+        });
       return () => subscription.remove();
     },
   };

@@ -38,3 +38,7 @@ export async function fillMailedCode(phone, email) {
   await phone.getField("Code").waitFor();
   await phone.getField("Code").fill(await readMailedCode(process.env.API_SERVER_URL, email));
 }
+
+export function confirmDialog(phone, name) {
+  return phone.page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click();
+}
