@@ -3,13 +3,14 @@ import { describe, expect, test } from "vitest";
 import { accountRules } from "./access/accounts";
 import { favorRules } from "./access/favors";
 import { recordRules } from "./access/records";
+import { shareRules } from "./access/share";
 import { describeOnEachStorage } from "./support/test-server";
 
 /**
  * A rule is `{ route, statuses, prepareRequest? }`. `statuses` holds the expected status for each role.
  * `prepareRequest({ server, owner })` creates what the route needs and returns `{ path?, body? }`.
  */
-const RULES = [...accountRules, ...favorRules, ...recordRules];
+const RULES = [...accountRules, ...favorRules, ...recordRules, ...shareRules];
 
 const ROLES = ["nobody", "guest", "otherUser", "owner"];
 

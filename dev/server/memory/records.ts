@@ -42,7 +42,9 @@ export function createMemoryRecords(database: MemoryDatabase): RecordRepository 
     listVersions: listByIds,
     listByIds,
     listByGraves: async (ownerId, tableName, graveIds) =>
-      listTable(users.get(ownerId), tableName).filter(({ graveId }) => graveId && graveIds.includes(graveId)),
+      listTable(users.get(ownerId), tableName).filter(
+        ({ graveId, deletedAt }) => !deletedAt && graveId && graveIds.includes(graveId),
+      ),
     listChanges: async (ownerId, afterSequence, limit) =>
       [...getUserRow(database, ownerId).records.values()].filter((row) => row.sequence > afterSequence).slice(0, limit),
     listBySequence: async (ownerId, tableName, afterSequence, throughSequence) =>
