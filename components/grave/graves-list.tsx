@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { RowGroupCell, SearchField, StatusView } from "@/components/ui";
+import { RowGroupCell, SearchField, StatusView, VirtualList } from "@/components/ui";
 import type { Coordinates } from "@/domain/geo";
 import { useGraveSearch } from "@/hooks/use-grave-search";
 import { useTable } from "@/hooks/use-records";
@@ -17,12 +16,9 @@ export function GravesList({ origin, addButton }: { origin: Coordinates | null; 
   return (
     <View className="flex-1 gap-3 px-4">
       <SearchField label="Search graves" placeholder="Name, cemetery or plot" value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         data={graves}
         keyExtractor={(grave) => grave.id}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: tabBarInset + ADD_BUTTON_CLEARANCE }}
         renderItem={({ item, index }) => (
           <RowGroupCell isFirst={index === 0} isLast={index === graves.length - 1}>

@@ -22,3 +22,4 @@ export { Backdrop, type MenuItem, MenuSheet, Sheet } from "./sheet";
 export { StatusView } from "./status-view";
 export { SwitchRow } from "./switch-row";
 export { FieldError, FormTextField, TextField } from "./text-field";
+export { VirtualList } from "./virtual-list";
