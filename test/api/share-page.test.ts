@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { difference, range } from "es-toolkit";
+import { difference } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 import { readAppSettings } from "@/server/settings";
 import { buildPerson } from "@/test/support/record-builders";
@@ -102,7 +102,7 @@ describe("the public page past its rate limit", () => {
   const server = setUpTestServer({ storageKind: "memory", hasRateLimits: true });
 
   test("says when to try again", async () => {
-    for (const _index of range(1200)) {
+    for (let requestCount = 0; requestCount < 1200; requestCount++) {
       await server.anonymous.request("GET", "/shared-graves/unknown");
     }
     const { status, body } = await requestNewPage(server);
