@@ -1,4 +1,3 @@
-import { findNearbyCemetery } from "@/domain/grave";
 import type { ImportGroup } from "@/domain/import";
 import { formatCount } from "@/domain/text";
 import { saveImport } from "@/services/import/save-import";
@@ -6,7 +5,7 @@ import type { TaskOptions } from "@/services/import/task-options";
 import { requestConfirmation } from "@/store/dialog-store";
 import { useOpenAccount } from "./use-account";
 import { useDevices } from "./use-app-services";
-import { useCemeteriesWithGraves } from "./use-cemeteries";
+import { useCemeterySuggester } from "./use-cemetery-suggestion";
 import { usePeopleLookup } from "./use-people-lookup";
 
 function confirmMissingPhotos(photoCount: number): Promise<boolean> {
@@ -22,17 +21,7 @@ export function useImportSave(): (groups: readonly ImportGroup[], options: TaskO
   const account = useOpenAccount();
   const { photoFiles } = useDevices();
   const peopleLookup = usePeopleLookup();
-  const cemeteries = useCemeteriesWithGraves();
+  const suggestCemetery = useCemeterySuggester();
   return (groups, options) =>
-    saveImport(
-      groups,
-      {
-        account,
-        photoFiles,
-        peopleLookup,
-        suggestCemetery: async (position) => findNearbyCemetery(cemeteries, position) ?? null,
-        confirmMissingPhotos,
-      },
-      options,
-    );
+    saveImport(groups, { account, photoFiles, peopleLookup, suggestCemetery, confirmMissingPhotos }, options);
 }

@@ -83,7 +83,7 @@ export function GroupEditSheet({ group, groups, onSubmit, onClose }: GroupEditSh
         className="-mx-4 grow-0"
         contentContainerClassName="gap-2 px-4"
         keyExtractor={({ assetId }) => assetId}
-        renderItem={({ item }) => <LibraryImage uri={item.uri} contentFit="contain" className="size-56 rounded-xl" />}
+        renderItem={({ item }) => <LibraryImage uri={item.uri} contentFit="contain" className="h-54 w-72 rounded-xl" />}
       />
       {!group.pin && pinField}
       <SuggestionList inscription={getGroupInscription(group)} people={people} onAddPerson={addPerson} />

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Button, Chip, Section, Sheet } from "@/components/ui";
@@ -38,14 +39,24 @@ interface OtherTextSheetProps {
 /** Builds a person from any name and years on the stone, for when they were not paired correctly. */
 export function OtherTextSheet({ inscription, onAddPerson, onClose }: OtherTextSheetProps): ReactElement {
   const [name, setName] = useState<string>();
+  const [familyName, setFamilyName] = useState<string>();
   const [birthDate, setBirthDate] = useState<string>();
   const [deathDate, setDeathDate] = useState<string>();
+  const personName = splitName(name ?? "");
+  const otherNames = inscription.names.filter((option) => option !== name).map(splitName);
+  const familyNames = uniq(otherNames.map((other) => other.familyName || other.givenName));
   const years = inscription.years.map(String);
   const birthYears = years.filter((year) => !deathDate || year <= deathDate);
   const deathYears = years.filter((year) => !birthDate || year >= birthDate);
 
   function addPerson(): void {
-    onAddPerson({ id: createId(), ...splitName(name ?? ""), birthDate, deathDate });
+    onAddPerson({
+      id: createId(),
+      givenName: personName.givenName,
+      familyName: personName.familyName || (familyName ?? ""),
+      birthDate,
+      deathDate,
+    });
     onClose();
   }
 
@@ -56,6 +67,9 @@ export function OtherTextSheet({ inscription, onAddPerson, onClose }: OtherTextS
       onClose={onClose}
     >
       <ChoiceGroup title="Name" options={inscription.names} value={name} onChange={setName} />
+      {name && !personName.familyName ? (
+        <ChoiceGroup title="Family name" options={familyNames} value={familyName} onChange={setFamilyName} />
+      ) : null}
       <ChoiceGroup title="Born" options={birthYears} value={birthDate} onChange={setBirthDate} />
       <ChoiceGroup title="Died" options={deathYears} value={deathDate} onChange={setDeathDate} />
     </Sheet>

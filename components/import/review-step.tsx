@@ -19,7 +19,7 @@ import { TaskProgressRow } from "./task-progress-row";
 
 function formatSaveLabel(createCount: number, updateCount: number): string {
   if (createCount === 0) {
-    return updateCount === 0 ? "Confirm the graves to create" : `Update ${formatCount(updateCount, "grave")}`;
+    return updateCount === 0 ? "Create graves" : `Update ${formatCount(updateCount, "grave")}`;
   }
   return `Create ${formatCount(createCount, "grave")}${updateCount > 0 ? ` and update ${updateCount}` : ""}`;
 }

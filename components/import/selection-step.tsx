@@ -30,7 +30,7 @@ export function SelectionStep({ onContinue }: { onContinue: (photos: ImportPhoto
 
   return (
     <Screen>
-      <StackHeader title="Import from photos" />
+      <StackHeader title="Choose grave photos" />
       <View className="flex-1 px-3.5">
         <LibraryGrid selectedAssets={selectedAssets} isImported={isImported} onChange={setSelectedAssets} />
       </View>
@@ -46,11 +46,13 @@ export function SelectionStep({ onContinue }: { onContinue: (photos: ImportPhoto
         {progress && (
           <TaskProgressRow title="Finding places" progress={progress} actionLabel="Cancel" onAction={cancelTask} />
         )}
-        <Button
-          label={newAssets.length > 0 ? `Review ${formatCount(newAssets.length, "photo")}` : "Choose photos of graves"}
-          disabled={newAssets.length === 0 || isOverLimit}
-          onPress={readSelection}
-        />
+        {newAssets.length > 0 && (
+          <Button
+            label={`Review ${formatCount(newAssets.length, "photo")}`}
+            disabled={isOverLimit}
+            onPress={readSelection}
+          />
+        )}
       </ScreenFooter>
     </Screen>
   );

@@ -99,7 +99,7 @@ export function mergeGroups(
   sourcePeople: GraveDraft["people"],
 ): ImportGroup {
   return {
-    ...replacePhotos(target, [...target.photos, ...source.photos]),
+    ...replacePhotos({ ...target, pin: target.pin ?? source.pin }, [...target.photos, ...source.photos]),
     cemeteryName: target.cemeteryName ?? source.cemeteryName,
     plotNote: target.plotNote || source.plotNote,
     editedPeople:

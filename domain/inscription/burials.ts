@@ -55,11 +55,22 @@ export function findBurials(passages: readonly Passage[]): Burial[] {
     return evidence.filter(Boolean).length;
   }
 
+  /** Among equally likely names, the first wins, unless a later one is of the same family and so nearer to the dates. */
+  function selectName(candidates: readonly NameCandidate[]): NameCandidate | undefined {
+    const best = maxBy(candidates, scoreCandidate);
+    return (
+      best &&
+      candidates.findLast(
+        (other) => scoreCandidate(other) === scoreCandidate(best) && getLastWordKey(other) === getLastWordKey(best),
+      )
+    );
+  }
+
   const burials = passages.flatMap(({ candidates, dates }) => {
     if (candidates.length === 2 && dates.length === 4) {
       return pairColumns(candidates, dates);
     }
-    const name = maxBy(candidates, scoreCandidate);
+    const name = selectName(candidates);
     return name && dates.length > 0 && scoreCandidate(name) > 0 ? [createBurial(name, dates)] : [];
   });
   if (burials.length > 0) {

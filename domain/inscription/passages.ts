@@ -18,7 +18,7 @@ export interface NameCandidate {
   isWholeLine: boolean;
   /** Starts the line after another candidate, and no other words follow. */
   isBelowName: boolean;
-  /** Described as a wife, husband or son. */
+  /** Described as the wife, husband or son of a person named earlier. */
   isCloseRelative: boolean;
   /** The name after "wife of" or "daughter of". */
   relativeWords?: string[];
@@ -78,6 +78,7 @@ export function isPlausibleName(words: readonly string[]): boolean {
 function findCandidates(tokens: readonly Token[]): NameCandidate[] {
   const candidates: NameCandidate[] = [];
   const precedingKinds: TokenKind[] = [];
+  const hasBackReference = tokens.some(({ kind }) => kind === "backReference");
   let subjectIndex: number | undefined;
   for (const [index, token] of tokens.entries()) {
     const subject = candidates.at(-1);
@@ -99,15 +100,18 @@ function findCandidates(tokens: readonly Token[]): NameCandidate[] {
         candidates.push({
           words,
           isIntroduced: context === "introduced",
-          isInSentence: before === "prose" || before === "number" || after === "number",
+          isInSentence:
+            ["prose", "number", "backReference"].includes(before) ||
+            after === "number" ||
+            (after === "grammar" && words.length > 1),
           isWholeLine: ["lineBreak", "family"].includes(before) && ["lineBreak", "family"].includes(after),
           isBelowName: before === "lineBreak" && index - 2 === subjectIndex && NAME_TERMINATORS.includes(after),
-          isCloseRelative: precedingKinds.at(-1) === "closeRelative",
+          isCloseRelative: hasBackReference && precedingKinds.at(-1) === "closeRelative",
         });
         subjectIndex = index;
       }
     } else if (token.kind === "closeRelative" && subject) {
-      subject.isCloseRelative = true;
+      subject.isCloseRelative = hasBackReference;
     }
     if (token.kind !== "lineBreak" && token.kind !== "punctuation") {
       precedingKinds.push(token.kind);

@@ -27,6 +27,10 @@ describe("names", () => {
     ["Rev. Owen Pryce M.A. of Bath who died at Dover 1901", "Owen/Pryce//1901"],
     ["SEÁN McCANN-O'BRIEN 1901-1950", "Seán/McCann-O'Brien/1901/1950"],
     ["Jan van der Berg 1901-1950", "Jan/van der Berg/1901/1950"],
+    ["PRECIOUS LORD TAKE MY HAND | ANA REYES | 1931-2004", "Ana/Reyes/1931/2004"],
+    ["ERECTED BY | LUIS VIDAL | IN MEMORY OF | ANA | 2004", "Ana///2004"],
+    ["Eva Reyes died in infancy | Ana Reyes died 2004", "Ana/Reyes//2004"],
+    ["Wm. H. Ashby | Co. B 12 Ohio Inf | 1840 - 1911", "Wm H./Ashby/1840/1911"],
     ["HOPE LOVE 1901-1950", "Hope/Love/1901/1950"],
     ["VERA MAY 1911-1976", "Vera/May/1911/1976"],
     ["JULIA CHILD | 1912-2004", "Julia/Child/1912/2004"],
@@ -57,6 +61,7 @@ describe("dates", () => {
     ["JUNE 6, 1924 | SEPT. 25, 1935", "1924-06-06/1935-09-25"],
     ["who fell asleep on the 3rd of May 1902 aged 73", "/1902-05-03"],
     ["DIED 2004 | BORN 1931", "1931/2004"],
+    ["l931 - 2OO4", "1931/2004"],
     ["1931 -", "1931/"],
     ["3.4.1931 - 5.6.2004", "1931/2004"],
     ["FEB 31, 1931 - 2004", "1931/2004"],
@@ -96,6 +101,10 @@ describe("relatives", () => {
 
   test("takes a wife's two names for given names", () => {
     expect(readPeople("Luis Reyes died 1997 and his wife Ana Pilar died 2004")[1]).toBe("Ana Pilar/Reyes//2004");
+  });
+
+  test("keeps the family name of a husband who is not tied to the person before him", () => {
+    expect(readPeople("ANA REYES 2004 | HENRY ASHBY | BELOVED HUSBAND | 1951")[1]).toBe("Henry/Ashby//1951");
   });
 
   test("keeps an inflected family name", () => {

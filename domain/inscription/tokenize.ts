@@ -22,6 +22,10 @@ export type Token = NameToken | DateToken | { kind: WordRole | "lineBreak" | "pu
 
 /** Nicknames, quotations and remarks. A bracketed birth name or date is not matched. */
 const ASIDE_PATTERN = /\((?!n[eé]e|geb|z d)[^()\d]*\)|["“„][^"“”„\d]*["”]/giu;
+/** The period after these does not end a name. */
+const NAME_ABBREVIATION_PATTERN = /\b(Chas|Geo|Jas|Jno|Robt|Thos|Wm)\./gi;
+/** Text recognition confuses 1 with l or I, and 0 with O. */
+const MISREAD_YEAR_PATTERN = /\b([1lI][789]|2[0O])[\dlIO]{2}\b/g;
 const LEXEME_PATTERN = new RegExp(
   [
     String.raw`\d{4}-\d\d-\d\d(?!\d)`,
@@ -35,7 +39,7 @@ const LEXEME_PATTERN = new RegExp(
 );
 const DATE_END_PATTERN = /^\d{4}$|^\d+[./-].+[./-]/;
 const DAY_PATTERN = /^\d{1,2}(st|nd|rd|th)?$/i;
-const DATE_FILLER_PATTERN = /^([,.-]|of|del?|roku)$/i;
+const DATE_FILLER_PATTERN = /^([,.-]|of|del?|roku|a\.d\.)$/i;
 const DASH_PATTERN = /^[-–—~]$/;
 
 /** Returns the index of the day or month that begins the date whose year is at `yearIndex`. */
@@ -117,12 +121,17 @@ function classifyWord(
   return /^\d/.test(word) ? "number" : "punctuation";
 }
 
-function tokenizeLine(line: string, currentYear: number): Token[] {
-  const text = line
+function normalizeLine(line: string): string {
+  return line
     .normalize("NFKC")
     .replace(ASIDE_PATTERN, " ")
-    .replace(/\bz d(omu|\.)/gi, "née ");
-  const items = extractDates(text.match(LEXEME_PATTERN) ?? [], currentYear);
+    .replace(/\bz d(omu|\.)/gi, "née ")
+    .replace(NAME_ABBREVIATION_PATTERN, "$1 ")
+    .replace(MISREAD_YEAR_PATTERN, (year) => year.replace(/[lI]/g, "1").replaceAll("O", "0"));
+}
+
+function tokenizeLine(line: string, currentYear: number): Token[] {
+  const items = extractDates(normalizeLine(line).match(LEXEME_PATTERN) ?? [], currentYear);
   const tokens: Token[] = [];
   for (const [index, item] of items.entries()) {
     if (typeof item !== "string") {

@@ -5,9 +5,10 @@ import { foldText } from "../text";
  * Will) are omitted: the word before them identifies an epitaph.
  */
 const WORDS_BY_ROLE = {
-  birth: "born birth geboren ur urodzony urodzona urodzil urodzila nacio nacido nacida nato nata ne *",
-  death: `died death departed passed asleep killed drowned called entered deceased obiit gest gestorben overleden zm
-    zmarl zmarla umarl umarla fallecio murio morto morta decede decedee † ✝ +`,
+  birth: `born birth sunrise fodd fodt geboren ur urodzony urodzona urodzil urodzila nacio nacido nacida nato nata ne
+    *`,
+  death: `died death sunset dod departed passed asleep killed drowned called entered deceased obiit gest gestorben
+    overleden zm zmarl zmarla umarl umarla fallecio murio morto morta decede decedee † ✝ +`,
   /** The next date is neither a birth nor a death. */
   otherEvent: "married wed erected restored dedicated buried interred ordained",
   birthName: "nee geb geborene",
@@ -15,22 +16,23 @@ const WORDS_BY_ROLE = {
   closeRelative: "wife husband widow relict consort son ehefrau zona maz syn esposa esposo hijo epouse epoux moglie",
   child: "daughter dau child children sons daughters infant baby tochter sohn corka hija fille fils",
   /** Words that directly precede a name: other relatives and titles. */
-  namePrefix: `mother father parents sister brother grandmother grandfather grandson granddaughter aunt uncle niece nephew
-    mom mum dad mama papa daddy grandma grandpa mutter vater matka ojciec madre padre mr mrs miss dr rev revd reverend sir
-    lies lieth rests ruht ruhen rust spoczywa spoczywaja
-    sp repose yace descansa`,
-  memory: "memory memories memoriam remembrance remains body memoria memoire recuerdo andenken pamieci",
+  namePrefix: `mother father parents sister brother grandmother grandfather grandson granddaughter aunt uncle niece
+    nephew mom mum dad mama papa daddy grandma grandpa mutter vater matka ojciec madre padre mr mrs miss dr rev revd
+    reverend sir lies lieth rests ruht ruhen rust spoczywa spoczywaja sp repose yace descansa`,
+  memory: "memory memories memoriam remembrance remains body soul memoria memoire recuerdo andenken pamieci",
   family: "family familie famille familia famiglia rodzina",
-  of: "of de von di",
+  of: "of by de von di",
+  /** Words that refer to a person named earlier. */
+  backReference: "his her their above",
   and: "and & und et",
   also: "also",
   /** Capitalized words after these are a place or an epitaph. */
-  grammar: `the in at to on from for with by into unto until near is are was were be not but no our my his her their thy
-    your we you he she they it its this that which who whom whose us all shall have has hier ici aqui qui tu en im w z`,
-  formula: `loving loved beloved dear dearly dearest devoted sacred affectionate treasured cherished fond ever forever
-    always never gone forgotten remembered missed reunited together rest resting rip qepd dep here fell away late formerly
-    aged age years yrs months days above only eldest youngest perfect blessed god gods esq jr sr ii iii dnia roku
-    captain capt col colonel lt lieut lieutenant sgt cpl pvt pfc`,
+  grammar: `the in at to on from for with into unto until near is are was were be not but no our my thy your we you
+    he she they it its this that which whom whose us all shall have has hier ici aqui qui tu en im w z`,
+  formula: `who suddenly peacefully loving loved beloved dear dearly dearest devoted sacred affectionate treasured
+    cherished fond ever forever always never gone forgotten remembered missed reunited together rest resting rip qepd
+    dep here fell away late formerly aged age years yrs months days only eldest youngest perfect blessed god gods esq
+    jr sr ii iii dnia roku captain capt col colonel lt lieut lieutenant sgt cpl pvt pfc army navy world war`,
 };
 
 export type WordRole = keyof typeof WORDS_BY_ROLE;

@@ -22,8 +22,16 @@ export async function startReview(phone) {
   await phone.page.getByRole("heading", { name: "Review graves" }).waitFor();
 }
 
-export function waitForRecognition(phone, timeout = 90_000) {
-  return phone.page.getByRole("progressbar").waitFor({ state: "detached", timeout });
+export function waitForProgress(phone, taskTitle, completedCount) {
+  return phone.page.waitForFunction(
+    ([title, count]) => Number(document.querySelector(`[aria-label^="${title}"]`)?.ariaLabel.match(/\d+/)) >= count,
+    [taskTitle, completedCount],
+    { timeout: 0, polling: 100 },
+  );
+}
+
+export function waitForRecognition(phone) {
+  return phone.page.getByRole("progressbar").waitFor({ state: "detached", timeout: 90_000 });
 }
 
 export async function reviewHeadstonePhotos(phone, photos) {
