@@ -19,7 +19,9 @@ function listBundleSources(platform: string): string[] {
 async function checkPhoneBundles(): Promise<void> {
   // The Hermes compiler has no Linux build for Arm.
   const bytecodeArgs = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-  await runExpo(PROJECT_DIRECTORY, ["export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY, ...bytecodeArgs]);
+  await runExpo(PROJECT_DIRECTORY, ["export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY, ...bytecodeArgs], {
+    API_URL: "https://candlewalk.example",
+  });
   for (const platform of PLATFORMS) {
     const sources = listBundleSources(platform);
     assert.ok(sources.includes("/main.ts"), `The ${platform} source map does not list "/main.ts"`);

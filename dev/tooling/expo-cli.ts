@@ -15,8 +15,12 @@ export function spawnExpo(
   });
 }
 
-export async function runExpo(projectDirectory: string, args: readonly string[]): Promise<void> {
-  const [exitCode] = await once(spawnExpo(projectDirectory, args), "exit");
+export async function runExpo(
+  projectDirectory: string,
+  args: readonly string[],
+  env: Record<string, string> = {},
+): Promise<void> {
+  const [exitCode] = await once(spawnExpo(projectDirectory, args, env), "exit");
   if (exitCode !== 0) {
     throw new Error(`"expo ${args.join(" ")}" exited with code ${exitCode}`);
   }
