@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -8,6 +8,8 @@ import { type DragOrder, useDragOrder } from "@/hooks/use-drag-order";
 import type { ScrollViewRef } from "@/hooks/use-edge-scroll";
 
 const SHIFT_ANIMATION = { duration: 150 };
+/** The other rows start off screen, so they mount after the first frame. */
+const INITIAL_ROW_COUNT = 6;
 
 // The negative offset hides the first row's separator behind the card's edge.
 const styles = StyleSheet.create({ row: { position: "absolute", top: -1, right: 0, left: 0 } });
@@ -61,11 +63,12 @@ interface SortableListProps {
 export function SortableList({ ids, scrollRef, renderRow, onReorder }: SortableListProps): ReactElement {
   const dragOrder = useDragOrder(ids, scrollRef, onReorder);
   const { layout } = dragOrder;
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const heightStyle = useAnimatedStyle(() => ({ height: layout.get().height }));
   return (
     <Card>
       <Animated.View role="list" style={heightStyle}>
-        {ids.map((id, index) => (
+        {ids.slice(0, rowLimit).map((id, index) => (
           <SortableRow key={id} id={id} dragOrder={dragOrder}>
             {renderRow(index)}
           </SortableRow>
