@@ -5,7 +5,7 @@ import { idSchema, type RecordBatch, recordSchemas, TABLE_NAMES, timestampSchema
 /** A page, in either direction, ends at the record that reaches one of these two limits. */
 export const MAX_PAGE_RECORD_COUNT = 2000;
 /** In UTF-16 code units of JSON. */
-export const MAX_PAGE_JSON_LENGTH = 500_000;
+const MAX_PAGE_JSON_LENGTH = 500_000;
 /** A full page and one more record at its largest, at three bytes per code unit, with room to spare. */
 export const MAX_SYNC_BODY_BYTES = 2 * 1024 * 1024;
 

@@ -36,7 +36,7 @@ export async function linkPassword(
   { email, password, code }: VerifiedCredential,
 ): Promise<User> {
   // The request is being repeated after a lost reply, and its code is already used.
-  if (user.email === email) {
+  if (user.email === email && (await context.storage.users.findByEmail(email))?.user.id === user.id) {
     return user;
   }
   await consumeCode(context, { email, purpose: "link" }, code);

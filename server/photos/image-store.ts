@@ -4,10 +4,10 @@ import path from "node:path";
 import { HttpError } from "../http/http-error";
 
 /** The full size is written last, so its presence means that the image is complete. */
-const IMAGE_SIZES = ["thumbnail", "full"] as const;
+export const IMAGE_SIZES = ["thumbnail", "full"] as const;
 const TEMPORARY_FILE_LIFETIME_MS = 3_600_000;
 
-export type ImageSize = (typeof IMAGE_SIZES)[number];
+type ImageSize = (typeof IMAGE_SIZES)[number];
 export type EncodedImage = Record<ImageSize, Buffer>;
 
 /** JPEG files in a directory per owner. Owner and image ids must be validated UUIDs, because they form the path. */

@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { z } from "zod";
 import { HttpError } from "../http/http-error";
 import { parseInput, readRawBody } from "../http/request-input";
-import type { EncodedImage, ImageStore } from "./image-store";
+import { type EncodedImage, IMAGE_SIZES, type ImageStore } from "./image-store";
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const MAX_MEGAPIXELS = 52;
@@ -11,7 +11,7 @@ const FULL_MAX_EDGE = 2048;
 const THUMBNAIL_MAX_EDGE = 320;
 const JPEG_QUALITY = 85;
 
-const imageQuerySchema = z.object({ size: z.enum(["full", "thumbnail"]).default("full") });
+const imageQuerySchema = z.object({ size: z.enum(IMAGE_SIZES).default("full") });
 
 // Uploads are untrusted, so libvips' other decoders (SVG, TIFF, HEIF and more) must never parse them.
 sharp.block({ operation: ["VipsForeignLoad"] });

@@ -71,18 +71,22 @@ async function readPage(
   return { records: Object.fromEntries(entries), nextCursor: page.length < changes.length ? pageEnd : undefined };
 }
 
-export async function syncRecords(
+async function exchangeRecords(
   context: ServerContext,
   ownerId: string,
-  request: SyncRequest,
-): Promise<SyncResponse> {
-  const { batch, refusals } = validateRecords(request.records);
-  const page = await runWithUserLock(context, ownerId, async (repositories) => {
+  batch: RecordBatch,
+  cursor: number,
+): Promise<Pick<SyncResponse, "records" | "hasMore" | "cursor">> {
+  // Most requests are polls that find nothing, and taking the lock would cost each of them a disk write.
+  if (Object.keys(batch).length === 0 && cursor === (await context.storage.records.getLastSequence(ownerId))) {
+    return { records: {}, hasMore: false, cursor };
+  }
+  return runWithUserLock(context, ownerId, async (repositories) => {
     const previousSequence = await repositories.records.getLastSequence(ownerId);
     await writeBatch(context, repositories, ownerId, batch);
     // A cursor ahead of the account comes from before a database restore.
-    const cursor = request.cursor > previousSequence ? 0 : request.cursor;
-    const { records, nextCursor } = await readPage(repositories.records, ownerId, cursor, previousSequence);
+    const validCursor = cursor > previousSequence ? 0 : cursor;
+    const { records, nextCursor } = await readPage(repositories.records, ownerId, validCursor, previousSequence);
     return {
       records,
       hasMore: nextCursor !== undefined,
@@ -90,6 +94,15 @@ export async function syncRecords(
       cursor: nextCursor ?? (await repositories.records.getLastSequence(ownerId)),
     };
   });
+}
+
+export async function syncRecords(
+  context: ServerContext,
+  ownerId: string,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const { batch, refusals } = validateRecords(request.records);
+  const page = await exchangeRecords(context, ownerId, batch, request.cursor);
   const photos = [...(batch.photos ?? []), ...(page.records.photos ?? [])];
   const photoIds = photos.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
   const missingPhotoIds = await context.images.listMissing(ownerId, uniq(photoIds));

@@ -1,7 +1,9 @@
 import { type ApiClient, createApiClient } from "@/services/api/api-client";
+import { hasErrorCode } from "@/services/api/api-error";
 import { type LocalDatabase, openLocalDatabase } from "@/services/database/local-database";
 import { requeueAllRecords } from "@/services/sync/record-sync";
-import { type AccountSync, startAccountSync } from "@/services/sync/account-sync";
+import { type AccountSync, startAccountSync, type SyncStatus } from "@/services/sync/account-sync";
+import { showSnackbar } from "@/store/snackbar-store";
 import { createAccountStorage } from "./account-storage";
 import type { AccountDependencies } from "./dependencies";
 import { openSession, type Session } from "./session";
@@ -16,6 +18,13 @@ export interface OpenAccount {
   readonly sync: AccountSync;
   /** Aborts the account's requests and waits for its background work to stop. */
   close(): Promise<void>;
+}
+
+/** Otherwise the user could go on recording without knowing that nothing syncs. */
+function announceEndedSession(status: SyncStatus, previousStatus: SyncStatus): void {
+  if (hasErrorCode(status.error, "session_ended") && !hasErrorCode(previousStatus.error, "session_ended")) {
+    showSnackbar("This phone was signed out. Sign in again in Settings to keep syncing.");
+  }
 }
 
 /** Needs no network. */
@@ -33,6 +42,7 @@ export async function openAccount(dependencies: AccountDependencies, key: string
   });
   const api = createApiClient(dependencies, { authorize: session.authorize, closeSignal });
   const sync = startAccountSync({ ...dependencies, accountKey: key, database, api });
+  sync.status.subscribe(announceEndedSession);
   return {
     key,
     database,

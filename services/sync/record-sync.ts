@@ -1,13 +1,18 @@
 import { type SyncResponse, syncResponseSchema, takePage } from "@/domain/api/sync";
 import { type RecordBatch, type SyncedRecord, TABLE_NAMES, type TableName } from "@/domain/records";
-import { TRANSFER_TIMEOUT_MS } from "@/services/api/api-client";
+import { type ApiClient, TRANSFER_TIMEOUT_MS } from "@/services/api/api-client";
 import type { LocalDatabase } from "@/services/database/local-database";
-import type { SyncContext } from "./sync-context";
 
 /** A smaller change of the measured offset is network latency, and is not worth a write. */
 const CLOCK_TOLERANCE_MS = 1000;
 
 type RecordsByTable = Partial<Record<TableName, SyncedRecord[]>>;
+
+interface RecordSyncContext {
+  database: LocalDatabase;
+  api: Pick<ApiClient, "request">;
+  getNowMs(): number;
+}
 
 export interface RecordSync {
   /** Exchanges pages until neither side has more. Calls must not overlap. */
@@ -28,7 +33,7 @@ export async function requeueAllRecords(database: LocalDatabase): Promise<void> 
 }
 
 export function createRecordSync(
-  { database, api, getNowMs }: Pick<SyncContext, "database" | "api" | "getNowMs">,
+  { database, api, getNowMs }: RecordSyncContext,
   onPhotosMissing: (photoIds: string[]) => Promise<void>,
 ): RecordSync {
   /** A refused version stays unsynced, and is sent again only after an edit or a restart. */

@@ -99,6 +99,8 @@ test("a password reset signs this phone in and the other phone out", async ({ op
   await phone.pressButton("Reset password");
   await expect(phone.getText("No graves yet")).toBeVisible();
 
+  await oldPhone.restartApp();
+  await expect(oldPhone.getText("This phone was signed out.")).toBeVisible();
   await oldPhone.openTab("Settings");
   await oldPhone.pressButton("Sign in again");
   await submitSignIn(oldPhone, email, "a new password");
