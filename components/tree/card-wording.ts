@@ -12,12 +12,12 @@ function formatRole({ role, nature }: TreeCard): string {
   return adjective ? `${adjective} ${role}` : role;
 }
 
-/** Returns the last line of a card. What the lines cannot show takes precedence over the kinship to "me". */
-export function formatCardCaption(card: TreeCard, kinship: string | null): string {
+/** Returns "Shown again", a role such as "Adoptive parent", or `null` for an ordinary card. */
+export function formatCardNote(card: TreeCard): string | null {
   if (card.isRepeat) {
     return "Shown again";
   }
-  return upperFirst(card.nature ? formatRole(card) : (kinship ?? ""));
+  return card.nature ? upperFirst(formatRole(card)) : null;
 }
 
 /** Says what the lines show, for screen readers: "parent of Ana Reyes". */

@@ -1,16 +1,16 @@
-import { compact } from "es-toolkit";
+import { compact, upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText, Icon, PressTarget } from "@/components/ui";
 import { countBranch, type TreeCard } from "@/domain/family/tree-layout";
 import { formatLifespan } from "@/domain/life-date";
-import { formatPersonName, type PersonName } from "@/domain/person-name";
+import { formatBirthName, formatPersonName, type PersonName } from "@/domain/person-name";
 import { useFamily } from "@/hooks/use-family";
 import { useKinship, useKinshipLabel } from "@/hooks/use-kinship";
 import { useTable } from "@/hooks/use-records";
 import { mergeClassNames } from "@/utils/class-names";
 import { CardText } from "./card-text";
-import { describeBranchCount, describeCardRole, formatBranchCount, formatCardCaption } from "./card-wording";
+import { describeBranchCount, describeCardRole, formatBranchCount, formatCardNote } from "./card-wording";
 
 /** The padding around a card that holds its badges, because Android delivers no touch outside a view's bounds. */
 export const CARD_PADDING = { x: 6, y: 22 };
@@ -63,7 +63,8 @@ export function PersonCard({ card, shownIds, onPress, onLongPress }: PersonCardP
   }
   const isFocus = card.role === "focus";
   const lifespan = formatLifespan(person);
-  const caption = formatCardCaption(card, kinship ?? kinshipLabel);
+  const note = formatCardNote(card);
+  const caption = note ?? (kinshipLabel ? upperFirst(kinship ?? kinshipLabel) : formatBirthName(person));
   const ancestorCount = countBranch(family, card.hiddenParentIds, "parents", shownIds);
   const descendantCount = countBranch(family, card.hiddenChildIds, "children", shownIds);
   const labelParts = compact([
@@ -104,7 +105,7 @@ export function PersonCard({ card, shownIds, onPress, onLongPress }: PersonCardP
         {caption ? (
           <CardText
             variant="caption"
-            color={card.isRepeat || card.nature ? "muted" : "accent"}
+            color={kinshipLabel && !note ? "accent" : "muted"}
             numberOfLines={2}
             className="text-center leading-[0.8125rem]"
           >

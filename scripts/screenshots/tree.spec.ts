@@ -48,6 +48,7 @@ for (const [name, records] of Object.entries(HARD_FAMILIES)) {
     await openTree(phone, records);
     await phone.pressButton("Not now");
     await setGenerations(phone, { up: 4, down: 4 });
+    await phone.pressButton("Fit the whole tree");
     await captureScreen(phone, `tree-${kebabCase(name)}`);
   });
 }

@@ -5,7 +5,17 @@ function isInDirectLine({ role, isRepeat }: ChartCard): boolean {
   return !isRepeat && (role === "focus" || role === "parent" || role === "child");
 }
 
-/** Sets each card's key, repeat mark and hidden relatives. The card from which a person is expanded is their primary. */
+function listHiddenIds(relatives: readonly RelativeLink[], cardCounts: ReadonlyMap<string, number>): string[] {
+  const hiddenIds: string[] = [];
+  for (const { personId } of relatives) {
+    if (!cardCounts.has(personId)) {
+      hiddenIds.push(personId);
+    }
+  }
+  return hiddenIds;
+}
+
+/** Sets each card's key, repeat mark and hidden relatives. A card in the focus's direct line is preferred as primary. */
 export function annotateCards({ family, cards }: Chart): void {
   const cardCounts = new Map<string, number>();
   const cardsByPriority = cards.filter(isInDirectLine).concat(cards.filter((card) => !isInDirectLine(card)));
@@ -17,25 +27,13 @@ export function annotateCards({ family, cards }: Chart): void {
       card.key = `${card.personId}#${earlierCount}`;
     }
   }
-
-  function claimHiddenIds(relatives: readonly RelativeLink[], claimedIds: Set<string>): string[] {
-    const hiddenIds: string[] = [];
-    for (const { personId } of relatives) {
-      if (!cardCounts.has(personId) && !claimedIds.has(personId)) {
-        claimedIds.add(personId);
-        hiddenIds.push(personId);
-      }
-    }
-    return hiddenIds;
-  }
-
-  const claimedParentIds = new Set<string>();
-  const claimedChildIds = new Set<string>();
+  const listedChildIds = new Set<string>();
   for (const card of cardsByPriority) {
     if (!card.isRepeat) {
       const { parents, children } = family.getRelatives(card.personId);
-      card.hiddenParentIds = claimHiddenIds(parents, claimedParentIds);
-      card.hiddenChildIds = claimHiddenIds(children, claimedChildIds);
+      card.hiddenParentIds = listHiddenIds(parents, cardCounts);
+      card.hiddenChildIds = listHiddenIds(children, cardCounts).filter((id) => !listedChildIds.has(id));
+      card.hiddenChildIds.forEach((id) => listedChildIds.add(id));
     }
   }
 }

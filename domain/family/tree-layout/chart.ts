@@ -77,6 +77,10 @@ export function addPartnerUnion(chart: Chart, person: ChartCard, partnerId: stri
   return addUnion(chart, person, addCard(chart, { personId: partnerId }, role, person));
 }
 
+export function isParentUnion({ children }: Union, child: ChartCard): boolean {
+  return children.some(({ card }) => card === child);
+}
+
 export function getCenterX(card: ChartCard): number {
   return card.x + card.width / 2;
 }

@@ -42,17 +42,6 @@ export function addDescendants(
   const queuedIds = new Set([focus.personId]);
   const expandedIds = new Set<string>();
   const queue = generationCount > 0 ? [focusBlock] : [];
-
-  function createChildBlock(card: ChartCard): Block {
-    if (card.generation >= generationCount || queuedIds.has(card.personId)) {
-      return { cards: [card], branches: [], offset: 0 };
-    }
-    const block = addPartners(chart, card);
-    queuedIds.add(card.personId);
-    queue.push(block);
-    return block;
-  }
-
   for (const block of queue) {
     for (const { union, children } of block.families) {
       expandedIds.add(union.person.personId);
@@ -63,7 +52,14 @@ export function addDescendants(
       const anchorX = getAnchorX(union);
       for (const child of children) {
         const card = addCard(chart, child, "child", union.person);
-        const branch = createChildBlock(card);
+        const isExpandable = card.generation < generationCount && !queuedIds.has(card.personId);
+        const branch = isExpandable
+          ? addPartners(chart, card)
+          : { cards: [card], branches: [], offset: 0, families: [] };
+        if (isExpandable) {
+          queuedIds.add(card.personId);
+          queue.push(branch);
+        }
         branch.offset = anchorX - getCenterX(card);
         block.branches.push(branch);
         union.children.push({ card, nature: child.nature });

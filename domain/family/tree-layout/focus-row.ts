@@ -1,5 +1,5 @@
 import { listLinkedSiblingIds } from "../siblings";
-import { addCard, arrangePartners, type Chart, type ChartCard } from "./chart";
+import { addCard, type Chart, type ChartCard, getRightX, isParentUnion } from "./chart";
 import type { ParentRow } from "./parent-row";
 import { compareBirthDates } from "./partnerships";
 import { COUPLE_GAP, FAMILY_GAP, SIBLING_GAP } from "./spacing";
@@ -21,45 +21,33 @@ interface FocusRow {
   readonly parentRow: ParentRow;
 }
 
-/** Positions the row in the order of the parents' unions, so that no two lines from above cross. */
-export function arrangeFocusRow(chart: Chart, { focus, focusCards, bracketSiblings, parentRow }: FocusRow): void {
-  const focusUnions = parentRow.unions.filter(({ children }) => children.some(({ card }) => card === focus));
-  // A sibling to the right of an only spouse would look like an in-law, and one between two sets of parents' lines
-  // could not be reached.
-  const isInBirthOrder = focusUnions.length === 1 && focusCards.length > 2;
-  let x = 0;
-
-  function appendSiblings(cards: readonly ChartCard[]): void {
-    for (const card of cards) {
-      card.x = x;
-      x += card.width + SIBLING_GAP;
-    }
-  }
-
-  function appendFocus(): void {
-    const spouseSlotWidth = focusCards.length === 1 ? COUPLE_GAP + focus.width : 0;
-    appendSiblings(bracketSiblings);
-    x = arrangePartners(focusCards, x) + spouseSlotWidth + SIBLING_GAP;
-  }
-
-  function isAfterFocus({ personId }: ChartCard): boolean {
-    return isInBirthOrder && compareBirthDates(chart.family, personId, focus.personId) > 0;
-  }
-
-  for (const union of parentRow.unions) {
-    const siblings = union.children.map(({ card }) => card).filter((card) => card !== focus);
-    if (union === focusUnions[0]) {
-      appendSiblings(siblings.filter((card) => !isAfterFocus(card)));
-      appendFocus();
-      appendSiblings(siblings.filter(isAfterFocus));
-    } else {
-      appendSiblings(siblings);
-    }
-    if (union.children.length > 0) {
-      x += FAMILY_GAP - SIBLING_GAP;
-    }
-  }
+/** Returns the row's cards in the order of the parents' unions, so that no two lines from above cross. */
+function listFamilies({ family }: Chart, { focus, focusCards, bracketSiblings, parentRow }: FocusRow): ChartCard[][] {
+  const focusUnions = parentRow.unions.filter((union) => isParentUnion(union, focus));
   if (focusUnions.length === 0) {
-    appendFocus();
+    return [[...bracketSiblings, ...focusCards]];
+  }
+  // Siblings go on the left, where none can be taken for an in-law, unless there are partners on both sides.
+  const isInBirthOrder = focusUnions.length === 1 && focusCards[0] !== focus;
+  return parentRow.unions.map((union) => {
+    const cards = union.children.map(({ card }) => card).filter((card) => card !== focus);
+    if (union === focusUnions[0]) {
+      const leftCount = isInBirthOrder
+        ? cards.filter((card) => compareBirthDates(family, card.personId, focus.personId) <= 0).length
+        : cards.length;
+      cards.splice(leftCount, 0, ...bracketSiblings, ...focusCards);
+    }
+    return cards;
+  });
+}
+
+export function arrangeFocusRow(chart: Chart, row: FocusRow): void {
+  let rightX = 0;
+  for (const cards of listFamilies(chart, row)) {
+    for (const card of cards) {
+      const gapInFamily = row.focusCards.indexOf(card) > 0 ? COUPLE_GAP : SIBLING_GAP;
+      card.x = rightX + (card === cards[0] ? FAMILY_GAP : gapInFamily);
+      rightX = getRightX(card);
+    }
   }
 }

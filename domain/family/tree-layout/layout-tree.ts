@@ -2,7 +2,16 @@ import { minBy } from "es-toolkit";
 import type { Family } from "../graph";
 import { addAncestors } from "./ancestors";
 import { annotateCards } from "./annotate-cards";
-import { addCard, type Block, type Chart, type ChartCard, getAnchorX, getCenterX, shiftCards } from "./chart";
+import {
+  addCard,
+  type Block,
+  type Chart,
+  type ChartCard,
+  getAnchorX,
+  getCenterX,
+  isParentUnion,
+  shiftCards,
+} from "./chart";
 import { addDescendants, addPartners } from "./descendants";
 import { addBracketSiblings, arrangeFocusRow } from "./focus-row";
 import { addParentRow, type ParentRow } from "./parent-row";
@@ -22,7 +31,7 @@ const EMPTY_LAYOUT: TreeLayout = { cards: [], links: [], slots: [], bounds: { x:
 
 /** Returns the x in `parentRow` that goes directly above the focus, so the parents are in view on a narrow screen. */
 function getParentsCenterX({ unions }: ParentRow, focus: ChartCard): number {
-  const anchorXs = unions.filter(({ children }) => children.at(0)?.card === focus).map(getAnchorX);
+  const anchorXs = unions.filter((union) => isParentUnion(union, focus)).map(getAnchorX);
   return (anchorXs[0] + anchorXs[anchorXs.length - 1]) / 2;
 }
 

@@ -82,6 +82,24 @@ function getReachableUnion(chart: Chart, parent: RowParent, partnerId: string | 
   return union;
 }
 
+/** Repeats `parent` at an end of the row, for a union that is not reachable from their first card. */
+function addRepeatedUnion(
+  chart: Chart,
+  cardGroups: ChartCard[][],
+  { card, openSides }: RowParent,
+  partnerId: string | undefined,
+): Union {
+  const repeat = { ...card, isRepeat: true };
+  chart.cards.push(repeat);
+  const union = addPartnerUnion(chart, repeat, partnerId);
+  cardGroups.splice(
+    openSides.includes("left") ? 0 : cardGroups.length,
+    0,
+    union.partner ? [repeat, union.partner] : [repeat],
+  );
+  return union;
+}
+
 export function addParentRow(chart: Chart, focus: ChartCard): ParentRow {
   const parentGroups = groupParents(chart.family, focus.personId);
   const cardGroups: ChartCard[][] = [];
@@ -91,14 +109,6 @@ export function addParentRow(chart: Chart, focus: ChartCard): ParentRow {
     cardGroups.push(group.cards);
     return group.cards.map((card) => ({ card, group, openSides }));
   });
-
-  function addRepeatedUnion({ card, openSides }: RowParent, partnerId: string | undefined): Union {
-    const union = addPartnerUnion(chart, addCard(chart, card, "parent", focus), partnerId);
-    union.person.isRepeat = true;
-    const cards = union.partner ? [union.person, union.partner] : [union.person];
-    cardGroups.splice(openSides.includes("left") ? 0 : cardGroups.length, 0, cards);
-    return union;
-  }
 
   // A sibling goes under the first parent who lists them, so birth parents come first.
   parents.sort((left, right) => Number(Boolean(left.card.nature)) - Number(Boolean(right.card.nature)));
@@ -112,7 +122,8 @@ export function addParentRow(chart: Chart, focus: ChartCard): ParentRow {
         }
         continue;
       }
-      const union = getReachableUnion(chart, parent, partnerId) ?? addRepeatedUnion(parent, partnerId);
+      const union =
+        getReachableUnion(chart, parent, partnerId) ?? addRepeatedUnion(chart, cardGroups, parent, partnerId);
       for (const sibling of siblings) {
         childIds.add(sibling.personId);
         union.children.push({ card: addCard(chart, sibling, "sibling", focus), nature: sibling.nature });

@@ -29,12 +29,19 @@ export function compareBirthDates(family: Family, leftId: string, rightId: strin
   return Number(leftDate > rightDate) - Number(leftDate < rightDate);
 }
 
+function getSexRank(family: Family, { personId }: RelativeLink): number {
+  return SEX_RANKS[family.getPerson(personId)?.sex ?? "unknown"];
+}
+
+function isOneCouple(parents: readonly RelativeLink[]): boolean {
+  return parents.length === 2 && parents[0].nature === parents[1].nature;
+}
+
 function createParentGroup(family: Family, parent: RelativeLink, partner: RelativeLink | undefined): ParentGroup {
   if (!partner) {
     return { couple: [parent], row: [parent] };
   }
-  const getSexRank = ({ personId }: RelativeLink): number => SEX_RANKS[family.getPerson(personId)?.sex ?? "unknown"];
-  const couple = getSexRank(partner) < getSexRank(parent) ? [partner, parent] : [parent, partner];
+  const couple = getSexRank(family, partner) < getSexRank(family, parent) ? [partner, parent] : [parent, partner];
   return { couple, row: couple.slice() };
 }
 
@@ -53,7 +60,7 @@ function attachToSpouse(family: Family, { couple, row }: ParentGroup, parent: Re
 /** Relations do not record couples, so parents of the same nature are paired, spouses first. Birth parents lead. */
 export function groupParents(family: Family, childId: string): ParentGroup[] {
   const { parents } = family.getRelatives(childId);
-  if (parents.length === 2 && parents[0].nature === parents[1].nature) {
+  if (isOneCouple(parents)) {
     return [createParentGroup(family, parents[0], parents[1])];
   }
   const groups: ParentGroup[] = [];
@@ -76,6 +83,10 @@ export function groupParents(family: Family, childId: string): ParentGroup[] {
 }
 
 function findOtherParentId(family: Family, childId: string, parentId: string): string | undefined {
+  const { parents } = family.getRelatives(childId);
+  if (isOneCouple(parents)) {
+    return parents[parents[0].personId === parentId ? 1 : 0].personId;
+  }
   for (const { couple, row } of groupParents(family, childId)) {
     const index = row.findIndex((parent) => parent.personId === parentId);
     if (index !== -1) {
@@ -88,26 +99,25 @@ function findOtherParentId(family: Family, childId: string, parentId: string): s
   return undefined;
 }
 
+function findOrAddPartnership(partnerships: Partnership[], partnerId: string | undefined): Partnership {
+  let partnership = partnerships.find((candidate) => candidate.partnerId === partnerId);
+  if (!partnership) {
+    partnership = { partnerId, children: [] };
+    partnerships.push(partnership);
+  }
+  return partnership;
+}
+
 /** Groups the children of `personId` by their other parent, in order of birth. Childless marriages come last. */
 export function listPartnerships(family: Family, personId: string): Partnership[] {
   const { children, spouses } = family.getRelatives(personId);
   const partnerships: Partnership[] = [];
-
-  function getPartnership(partnerId: string | undefined): Partnership {
-    let partnership = partnerships.find((candidate) => candidate.partnerId === partnerId);
-    if (!partnership) {
-      partnership = { partnerId, children: [] };
-      partnerships.push(partnership);
-    }
-    return partnership;
-  }
-
   const sortedChildren = [...children].sort((left, right) => compareBirthDates(family, left.personId, right.personId));
   for (const child of sortedChildren) {
-    getPartnership(findOtherParentId(family, child.personId, personId)).children.push(child);
+    findOrAddPartnership(partnerships, findOtherParentId(family, child.personId, personId)).children.push(child);
   }
   for (const spouse of spouses) {
-    getPartnership(spouse.personId);
+    findOrAddPartnership(partnerships, spouse.personId);
   }
   return partnerships;
 }

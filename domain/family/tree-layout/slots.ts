@@ -15,7 +15,7 @@ function findRowEnd({ cards }: Chart, generation: number): Point | undefined {
   return { x: isLeftNearer ? first.x - SIBLING_GAP - first.width : getRightX(last) + COUPLE_GAP, y: first.y };
 }
 
-/** Requires the final positions, with the focus at the origin. `arrangeFocusRow` reserves the spouse slot. */
+/** Requires the final positions, with the focus at the origin. */
 export function createSlots(chart: Chart, focus: ChartCard, links: readonly TreeLink[]): TreeSlot[] {
   const { x, y, width, height } = focus;
   const slots: TreeSlot[] = [];
@@ -25,7 +25,7 @@ export function createSlots(chart: Chart, focus: ChartCard, links: readonly Tree
     const position = findRowEnd(chart, -1) ?? { x, y: topY - ROW_CLEARANCE - height };
     slots.push({ role: "parent", ...position, width, height });
   }
-  if (!chart.unions.some(({ person, partner }) => person === focus && partner)) {
+  if (!chart.cards.some((card) => card.generation === 0 && card.x > x)) {
     slots.push({ role: "spouse", x: getRightX(focus) + COUPLE_GAP, y, width, height });
   }
   const childPosition = findRowEnd(chart, 1) ?? { x, y: y + height + 2 * ROW_CLEARANCE };

@@ -35,7 +35,7 @@ export interface TreeCard extends Rectangle {
   readonly nature: ParentNature;
   /** The person's primary card is elsewhere in the layout. */
   readonly isRepeat: boolean;
-  /** Parents and children who have no card. Each is listed on one card only. */
+  /** Parents and children who have no card. A couple's child is listed on only one of their cards. */
   readonly hiddenParentIds: readonly string[];
   readonly hiddenChildIds: readonly string[];
 }
