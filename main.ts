@@ -4,7 +4,7 @@ import { openSettings } from "expo-linking";
 import { readBuildSettings } from "@/services/device/phone/build-settings";
 import { phoneCamera } from "@/services/device/phone/camera";
 import { phoneCompass } from "@/services/device/phone/compass";
-import { phoneCrashReporter } from "@/services/device/phone/crash-reporter";
+import { startCrashlytics } from "@/services/device/phone/crashlytics";
 import { PhoneDatePicker } from "@/services/device/phone/date-picker";
 import { createPhoneGoogleSignIn } from "@/services/device/phone/google-sign-in";
 import { phoneLocation } from "@/services/device/phone/location";
@@ -38,6 +38,6 @@ mount({
   DatePicker: PhoneDatePicker,
   sharing: phoneSharing,
   googleSignIn: settings.googleClientIds ? createPhoneGoogleSignIn(settings.googleClientIds) : null,
-  crashReporter: settings.hasCrashlytics ? phoneCrashReporter : null,
+  crashReporter: settings.hasCrashlytics ? startCrashlytics() : null,
   openSettings,
 });
