@@ -5,7 +5,7 @@ import { type GedcomContents, summarizePeople } from "@/domain/gedcom";
 import { formatCount } from "@/domain/text";
 
 export function ContentsCard({ contents: { people, relations, burials } }: { contents: GedcomContents }): ReactElement {
-  const summary = summarizePeople(people);
+  const { familyNames, yearRange } = summarizePeople(people);
   return (
     <RowGroup>
       <View className="gap-0.5 p-4">
@@ -15,7 +15,8 @@ export function ContentsCard({ contents: { people, relations, burials } }: { con
         <AppText role="heading" aria-level={2} variant="largeTitle" maxFontSizeMultiplier={1.3}>
           {formatCount(people.length, "person", "people")}
         </AppText>
-        {summary ? <AppText color="muted">{summary}</AppText> : null}
+        {familyNames ? <AppText>{familyNames}</AppText> : null}
+        {yearRange ? <AppText color="muted">{yearRange}</AppText> : null}
       </View>
       {relations.length > 0 && (
         <ListRow

@@ -14,6 +14,15 @@ interface ReviewStepProps extends Pick<
   preview: GedcomPreview;
 }
 
+/** Names the merges, so that none happens without the user having read it. */
+function formatConfirmLabel(newPersonCount: number, mergeCount: number): string {
+  if (newPersonCount === 0) {
+    return mergeCount > 0 ? `Merge ${formatCount(mergeCount, "person", "people")}` : "Update the tree";
+  }
+  const addLabel = `Add ${formatCount(newPersonCount, "person", "people")}`;
+  return mergeCount > 0 ? `${addLabel} and merge ${formatInteger(mergeCount)}` : addLabel;
+}
+
 export function ReviewStep({
   preview: { contents, knownIds, matches },
   acceptedMatches,
@@ -23,8 +32,7 @@ export function ReviewStep({
   confirmImport,
 }: ReviewStepProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const confirmLabel =
-    newPersonCount > 0 ? `Add ${formatCount(newPersonCount, "person", "people")}` : "Update the tree";
+  const confirmLabel = formatConfirmLabel(newPersonCount, acceptedMatches.size);
   const separateCount = matches.length - acceptedMatches.size;
   const matchOutcomes = [
     acceptedMatches.size > 0 && `${formatInteger(acceptedMatches.size)} will be merged with the person you have.`,
@@ -33,7 +41,6 @@ export function ReviewStep({
 
   return (
     <ScrollScreen title="Import a family tree" footer={<Button label={confirmLabel} onPress={confirmImport} />}>
-      <ContentsCard contents={contents} />
       <FileProblemNotices warnings={contents.warnings} />
       {knownIds.size > 0 && (
         <Notice
@@ -51,10 +58,11 @@ export function ReviewStep({
           tone="warning"
           icon="merge"
           title={`${formatCount(matches.length, "person", "people")} may already be here`}
-          message={matchOutcomes.filter(Boolean).join(" ")}
+          message={matchOutcomes.filter(Boolean).join("\n")}
           action={{ label: "Review matches", onPress: () => setIsSheetOpen(true) }}
         />
       )}
+      <ContentsCard contents={contents} />
       <WarningSections warnings={contents.warnings} />
       <Button label="Choose another file" variant="plain" onPress={chooseFile} />
       {isSheetOpen && (

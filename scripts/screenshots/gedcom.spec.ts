@@ -25,7 +25,7 @@ test("family tree import", async ({ phone }) => {
   await phone.pressButton("Review matches");
   await captureScreen(phone, "gedcom-matches");
   await phone.pressButton("Done");
-  await phone.pressButton("Add 4 people");
+  await phone.pressButton("Add 4 people and merge 1");
   await captureScreen(phone, "gedcom-imported");
 });
 

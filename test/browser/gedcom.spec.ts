@@ -22,6 +22,7 @@ test("imports a tree from the empty People tab and opens it", async ({ phone }) 
   await chooseFile(phone, FAMILY_TEXT);
   await confirmImport(phone, "Add 4 people");
   await expect(phone.page.getByRole("button", { name: /Tomás Ortega/ })).toBeVisible();
+  await expect(phone.getText("Choose who you are")).toBeVisible();
 });
 
 test("the preview lists what cannot be kept, and leaving it saves nothing", async ({ phone }) => {
@@ -57,7 +58,7 @@ test("a namesake is merged only after the user ticks the match", async ({ phone 
   await phone.pressButton("Review matches");
   await phone.page.getByRole("checkbox", { name: /Luis Reyes/ }).click();
   await phone.pressButton("Done");
-  await confirmImport(phone, "Add 3 people");
+  await confirmImport(phone, "Add 3 people and merge 1");
   expect(await phone.listRecords("people")).toHaveLength(4);
 });
 
@@ -66,6 +67,13 @@ test("refuses another kind of file, then accepts a tree", async ({ phone }) => {
   await expect(phone.getText("This is not a GEDCOM file")).toBeVisible();
   await chooseFile(phone, FAMILY_TEXT, "Choose another file");
   await expect(phone.getButton("Add 4 people")).toBeVisible();
+});
+
+test("Cancel returns at once from a file that is still loading", async ({ phone }) => {
+  await phone.page.evaluate(() => (Blob.prototype.arrayBuffer = () => new Promise(() => {})));
+  await previewFile(phone, FAMILY_TEXT);
+  await phone.pressButton("Cancel");
+  await expect(phone.getButton("Choose a file")).toBeEnabled();
 });
 
 test("a failed save leaves nothing and can be repeated", async ({ phone }) => {

@@ -1,11 +1,11 @@
 import type { FamilyMember } from "../../family";
 import { getYear } from "../../life-date";
-import { formatList, joinDetails } from "../../text";
+import { formatList } from "../../text";
 
 const MAX_LISTED_NAMES = 3;
 
-/** Returns the most common family names and the years covered: "Reyes, Ortega, Vidal and others · 1820–2004". */
-export function summarizePeople(people: readonly FamilyMember[]): string {
+/** Returns the most common family names and the years covered. Either text may be empty. */
+export function summarizePeople(people: readonly FamilyMember[]): { familyNames: string; yearRange: string } {
   const countsByName = new Map<string, number>();
   let firstYear = Infinity;
   let lastYear = -Infinity;
@@ -24,8 +24,8 @@ export function summarizePeople(people: readonly FamilyMember[]): string {
     .sort((left, right) => right[1] - left[1])
     .slice(0, MAX_LISTED_NAMES)
     .map(([name]) => name);
-  return joinDetails(
-    formatList(countsByName.size > MAX_LISTED_NAMES ? [...names, "others"] : names),
-    firstYear < lastYear && `${firstYear}–${lastYear}`,
-  );
+  return {
+    familyNames: formatList(countsByName.size > MAX_LISTED_NAMES ? [...names, "others"] : names),
+    yearRange: firstYear < lastYear ? `${firstYear} to ${lastYear}` : "",
+  };
 }
