@@ -4,12 +4,13 @@ import type { Coordinates } from "@/domain/geo";
 import type { OpenAccount } from "@/services/accounts/account-manager";
 import type { AppServices } from "@/services/app-services";
 import { addLibraryFiles } from "./devices/photo-library";
+import { createFavorControls, type FavorControls } from "./favor-controls";
 import { addSampleLibraryPhotos, loadSampleFamily } from "./samples/load-samples";
 import { useSimulator, walkToPosition } from "./simulator";
 import type { SimulatorState } from "./simulator-state";
 
 /** The operations of the control panel. Browser tests call them through `window.devControls`. */
-export interface DevControls {
+export interface DevControls extends FavorControls {
   /** Opens a guest account when no account is open. */
   getAccount(): Promise<OpenAccount>;
   pushRoute(href: Href): void;
@@ -53,6 +54,7 @@ export function createDevControls({ accounts }: AppServices): DevControls {
   }
 
   return {
+    ...createFavorControls(accounts, getAccount),
     getAccount,
     pushRoute: (href) => router.push(href),
     updateSimulator(state) {

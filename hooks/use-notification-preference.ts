@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import type { NotificationPermission } from "@/services/device/push-channel";
 import { readNotificationPreference, writeNotificationPreference } from "@/services/push/notification-preference";
 import { useDevices } from "./use-app-services";
 
@@ -6,8 +7,8 @@ const QUERY_KEY = ["notification-preference"];
 
 interface NotificationPreference {
   isEnabled: boolean;
-  /** The user wants notifications, but the system does not allow them. */
-  isBlocked: boolean;
+  /** `undefined` while it is being read. */
+  permission: NotificationPermission | undefined;
   setIsEnabled(isEnabled: boolean): Promise<void>;
   /** Shows the system's prompt if notifications are on. Call it when the user starts to wait for an update. */
   requestPermission(): void;
@@ -29,7 +30,7 @@ export function useNotificationPreference(): NotificationPreference {
 
   return {
     isEnabled,
-    isBlocked: isEnabled && data?.permission === "denied",
+    permission: data?.permission,
     async setIsEnabled(value) {
       await writeNotificationPreference(storage, value);
       await reloadPreference();

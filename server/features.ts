@@ -3,8 +3,8 @@ import { createCemeteriesFeature } from "./cemeteries/routes";
 import type { Feature, ServerContext } from "./context";
 import { createFavorsFeature } from "./favors/routes";
 import { createPhotosFeature } from "./photos/routes";
-import { createShareFeature } from "./share/routes";
 import { createPushFeature } from "./push/routes";
+import { createShareFeature } from "./share/routes";
 import { createSyncFeature } from "./sync/routes";
 
 export function createFeatures(context: ServerContext): Feature[] {

@@ -1,15 +1,14 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText, Card, ListRow, Notice, ScrollScreen, Section } from "@/components/ui";
+import { AppText, Notice, ScrollScreen } from "@/components/ui";
 import { useFavor } from "@/hooks/use-favors";
 import { FavorActionButton, findAllowedAction } from "./favor-action-button";
 import { FavorFallbackScreen } from "./favor-fallback-screen";
-import { FavorGallery } from "./favor-photo";
 import { describeStatus, getFavorTitle, STATUS_TAGS } from "./favor-wording";
 import { ProofSection } from "./proof-section";
 import { StaleDataNotice } from "./query-status";
-import { RequestCard } from "./request-card";
+import { RequestSection } from "./request-section";
+import { SiteSection } from "./site-section";
 
 export function FavorScreen({ favorId }: { favorId: string }): ReactElement {
   const query = useFavor(favorId);
@@ -17,10 +16,11 @@ export function FavorScreen({ favorId }: { favorId: string }): ReactElement {
   if (!favor) {
     return <FavorFallbackScreen query={query} />;
   }
-  const { role, status, grave, site } = favor;
+  const { status, grave } = favor;
   const submittedProof = status === "accepted" ? null : favor.proof;
   const primaryAction = findAllowedAction(favor, ["accept", "submit", "confirm"]);
   const secondaryAction = findAllowedAction(favor, ["release", "report", "cancel"]);
+  const secondaryButton = secondaryAction && <FavorActionButton favorId={favorId} action={secondaryAction} />;
   const { label, tone } = STATUS_TAGS[status];
 
   return (
@@ -36,22 +36,19 @@ export function FavorScreen({ favorId }: { favorId: string }): ReactElement {
         {grave?.cemeteryName ? <AppText color="muted">{grave.cemeteryName}</AppText> : null}
       </View>
       <Notice tone={tone} icon={favor.dueAt ? "clock" : undefined} title={label} message={describeStatus(favor)} />
-      {submittedProof && <ProofSection favorId={favorId} proof={submittedProof} />}
-      {!submittedProof && site?.photoId ? <FavorGallery favorId={favorId} photoIds={[site.photoId]} /> : null}
-      {!submittedProof && site && role !== "requester" && (
-        <Card>
-          <ListRow
-            icon="navigate"
-            title="Walk to the grave"
-            subtitle={site.plotNote ?? "Follow the map and the compass to its pin"}
-            onPress={() => router.push(`/favor/${favorId}/walk`)}
-          />
-        </Card>
+      {submittedProof ? (
+        <>
+          <ProofSection favorId={favorId} proof={submittedProof} />
+          {secondaryButton}
+          <RequestSection favor={favor} />
+        </>
+      ) : (
+        <>
+          <RequestSection favor={favor} />
+          <SiteSection favor={favor} />
+          {secondaryButton}
+        </>
       )}
-      <Section title="Request">
-        <RequestCard favor={favor} />
-      </Section>
-      {secondaryAction && <FavorActionButton favorId={favorId} action={secondaryAction} />}
     </ScrollScreen>
   );
 }

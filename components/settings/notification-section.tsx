@@ -1,11 +1,18 @@
 import type { ReactElement } from "react";
 import { Card, Notice, Section, SwitchRow } from "@/components/ui";
+import { useIsGuest } from "@/hooks/use-account";
 import { useDevices } from "@/hooks/use-app-services";
 import { useNotificationPreference } from "@/hooks/use-notification-preference";
 
 export function NotificationSection(): ReactElement {
   const { openSettings } = useDevices();
-  const { isEnabled, isBlocked, setIsEnabled } = useNotificationPreference();
+  const isGuest = useIsGuest();
+  const { isEnabled, permission, setIsEnabled, requestPermission } = useNotificationPreference();
+  const permissionAction = {
+    granted: undefined,
+    denied: { label: "Open Settings", onPress: openSettings },
+    undetermined: { label: "Allow notifications", onPress: requestPermission },
+  }[permission ?? "granted"];
   return (
     <Section title="Notifications">
       <Card>
@@ -16,12 +23,12 @@ export function NotificationSection(): ReactElement {
           onChange={setIsEnabled}
         />
       </Card>
-      {isBlocked && (
+      {isEnabled && !isGuest && permissionAction && (
         <Notice
           tone="warning"
           title="Notifications are off for Candlewalk"
           message="You see updates only while the app is open."
-          action={{ label: "Open Settings", onPress: openSettings }}
+          action={permissionAction}
         />
       )}
     </Section>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { formatCoordinates, offsetPosition, parseCoordinates } from "@/domain/geo";
 import type { DevControls } from "../dev-controls";
 import { useSimulator, walkToPosition } from "../simulator";
+import { FavorFieldset } from "./favor-fieldset";
 import { ActionButton, CheckboxField, RangeField, SelectField } from "./panel-fields";
 
 const STEP_OFFSETS_M = { North: [0, 10], East: [10, 0], South: [0, -10], West: [-10, 0] };
@@ -143,6 +144,7 @@ export function ControlPanel({ controls }: PanelProps): ReactElement {
           />
         </label>
       </fieldset>
+      <FavorFieldset controls={controls} />
     </>
   );
 }

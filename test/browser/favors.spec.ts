@@ -149,3 +149,20 @@ test("with notifications off, an update is listed and not announced", async ({ o
   await expect(phone.getButton(/^Your favor was accepted/)).toBeVisible();
   expect(await phone.getButton("View").count()).toBe(0);
 });
+
+test("the development panel plays both sides of a favor on one phone", async ({ openPhone }) => {
+  const phone = await openPhone({ position: getPositionAt(0, -50_000) });
+  await phone.callControl("requestFavorAsKeeper");
+  await phone.getButton("Cancel request").waitFor();
+  await phone.callControl("signInAs", "helper");
+  await openNearbyFavors(phone);
+  await phone.pressButton(/Light a candle/);
+  await phone.pressButton("Accept favor");
+  await takeProofPhoto(phone);
+  await phone.callControl("walkToAcceptedFavor");
+  await phone.pressButton("Send proof");
+  await phone.getText(/^Proof sent$/).waitFor();
+  await phone.callControl("signInAs", "keeper");
+  await phone.pressButton("View");
+  await expect(phone.getButton("Confirm proof")).toBeVisible();
+});
