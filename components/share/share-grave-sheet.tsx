@@ -85,13 +85,16 @@ export function ShareGraveSheet({ grave, onClose }: { grave: Grave; onClose: () 
     return <LoadingView label="Checking for a link" />;
   }
 
-  const actions = link ? (
+  // One button creates and then sends, so the second tap of a double tap does not land on a new one.
+  const actions = (
     <>
-      <Button label="Send link" icon="share" onPress={sendLink} />
-      <Button label="Revoke link" icon="unlink" variant="destructive" onPress={confirmRevocation} />
+      {link && <Button label="Revoke link" icon="unlink" variant="destructive" onPress={confirmRevocation} />}
+      <Button
+        label={link ? "Send link" : "Create link"}
+        icon={link ? "share" : "link"}
+        onPress={link ? sendLink : publishGrave}
+      />
     </>
-  ) : (
-    <Button label="Create link" icon="link" onPress={publishGrave} />
   );
 
   return (

@@ -118,6 +118,7 @@ a:focus-visible {
 
 .photos a:first-child img {
   max-height: 72vh;
+  object-fit: contain;
 }
 
 .photos a + a img {
@@ -146,6 +147,13 @@ a:focus-visible {
   position: absolute;
   width: 100%;
   height: 100%;
+}
+
+/* Without a set size, an image that fails to load leaves no broken-image icon. */
+.map > img {
+  width: auto;
+  max-width: 100%;
+  height: auto;
 }
 
 .map-grid {
@@ -209,6 +217,7 @@ a:focus-visible {
   margin: 0 auto;
   padding: 24px;
   text-align: center;
+  text-wrap: balance;
 }
 
 @media (min-width: 860px) {
