@@ -1,4 +1,3 @@
-import { afterEach, expect, jest, test } from "@jest/globals";
 import Constants from "expo-constants";
 import { readBuildSettings } from "./build-settings";
 

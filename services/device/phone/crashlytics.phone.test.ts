@@ -1,5 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
-
 // The library's JavaScript is real. Only the native module behind it is replaced.
 let mockNativeModule;
 jest.mock("@react-native-firebase/app", () => ({}));
