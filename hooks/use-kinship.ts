@@ -1,9 +1,13 @@
 import { useStore } from "zustand";
 import { formatKinship, formatKinshipGroup, type KinshipFinder } from "@/domain/family";
 import { type Person, PROFILE_ID } from "@/domain/records";
-import { selectKinshipFinder, selectSelfPerson } from "@/store/family-selectors";
+import { selectFamily, selectKinshipFinder, selectSelfPerson } from "@/store/family-selectors";
 import { useFamily } from "./use-family";
 import { useDatabase } from "./use-records";
+
+function formatPossessive(term: string): string {
+  return `Your ${term}`;
+}
 
 function useKinshipFinder(): KinshipFinder | null {
   return useStore(useDatabase().records, selectKinshipFinder);
@@ -31,11 +35,15 @@ export function useKinship(): (personId: string) => string | null {
   };
 }
 
-/** Returns "You", "Your grandmother" or `null`. */
-export function useKinshipLabel(personId: string): string | null {
-  const isSelf = useSelfPerson()?.id === personId;
-  const kinship = useKinship()(personId);
-  return isSelf ? "You" : kinship && `Your ${kinship}`;
+/** Returns "You", "Your grandmother" or `null`. The caller re-renders only when the label changes. */
+export function useKinshipLabel(personId: string, formatTerm = formatPossessive): string | null {
+  return useStore(useDatabase().records, (tables) => {
+    if (selectSelfPerson(tables)?.id === personId) {
+      return "You";
+    }
+    const kinship = selectKinshipFinder(tables)?.(personId);
+    return kinship ? formatTerm(formatKinship(selectFamily(tables), kinship)) : null;
+  });
 }
 
 /** Describes the people in one grave: "Your grandmother", "Your grandparents". */

@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { GraveRow } from "@/components/grave/grave-row";
-import { RowGroupCell, SearchField, Sheet, StatusView } from "@/components/ui";
+import { RowGroupCell, SearchField, Sheet, StatusView, VirtualList } from "@/components/ui";
 import type { Grave } from "@/domain/records";
 import { useGraveSearch } from "@/hooks/use-grave-search";
 import { useGraveSummarizer } from "@/hooks/use-grave-summary";
@@ -21,12 +20,10 @@ function GraveSearch({ onPick }: Pick<GravePickerProps, "onPick">): ReactElement
   return (
     <>
       <SearchField label="Search graves" placeholder="Name, cemetery or plot" value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={graves}
         keyExtractor={(grave) => grave.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <RowGroupCell isFirst={index === 0} isLast={index === graves.length - 1}>
             <GraveRow summary={getSummary(item)} hasChevron={false} onPress={() => onPick(item)} />

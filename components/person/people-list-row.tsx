@@ -6,18 +6,17 @@ import { Icon } from "@/components/ui";
 import { formatLifespan } from "@/domain/life-date";
 import type { PersonListItem } from "@/domain/person-list";
 import { joinDetails } from "@/domain/text";
-import { useKinship, useSelfPerson } from "@/hooks/use-kinship";
+import { useKinshipLabel } from "@/hooks/use-kinship";
 import { useTable } from "@/hooks/use-records";
 import { PersonRow } from "./person-row";
 
 export function PeopleListRow({ person, detail }: Pick<PersonListItem, "person" | "detail">): ReactElement {
   const hasGrave = useTable("graves").get(person.graveId) !== undefined;
-  const isSelf = useSelfPerson()?.id === person.id;
-  const kinship = useKinship()(person.id);
+  const kinshipLabel = useKinshipLabel(person.id, upperFirst);
   return (
     <PersonRow
       person={person}
-      subtitle={joinDetails(detail ?? formatLifespan(person), isSelf ? "You" : kinship && upperFirst(kinship))}
+      subtitle={joinDetails(detail ?? formatLifespan(person), kinshipLabel)}
       trailing={
         hasGrave && (
           <View role="img" aria-label="Has a grave">

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { AppText, Chip, Icon, PressTarget, RowGroupCell, Sheet } from "@/components/ui";
+import { AppText, Chip, Icon, PressTarget, RowGroupCell, Sheet, VirtualList } from "@/components/ui";
 import { type ListSection, listSections, type PersonListItem } from "@/domain/person-list";
+import { useProgressiveData } from "@/hooks/use-progressive-data";
 import { useScrollReset } from "@/hooks/use-scroll-reset";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { PeopleListRow } from "./people-list-row";
@@ -40,6 +40,7 @@ interface PeopleListProps {
 
 export function PeopleList({ items, contentKey, allowsJumping, header, emptyView }: PeopleListProps): ReactElement {
   const listRef = useScrollReset<PersonListItem>(contentKey);
+  const data = useProgressiveData(items, contentKey);
   const tabBarInset = useTabBarInset();
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
   const sections = allowsJumping && items.length >= MIN_INDEXED_ROW_COUNT ? listSections(items) : [];
@@ -52,13 +53,10 @@ export function PeopleList({ items, contentKey, allowsJumping, header, emptyView
 
   return (
     <View className="flex-1 flex-row">
-      <FlashList
+      <VirtualList
         ref={listRef}
-        data={items}
+        data={data}
         keyExtractor={({ person, detail = "" }) => person.id + detail}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={!hasIndex}
         contentContainerStyle={{ paddingLeft: 16, paddingRight: hasIndex ? 0 : 16, paddingBottom: tabBarInset }}
         ListHeaderComponent={header}

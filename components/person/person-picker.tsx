@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
-import { Card, ListRow, RowGroupCell, SearchField, Sheet, StatusView } from "@/components/ui";
+import { Card, ListRow, RowGroupCell, SearchField, Sheet, StatusView, VirtualList } from "@/components/ui";
 import type { Person } from "@/domain/records";
 import { usePeopleDirectory } from "@/hooks/use-people-directory";
+import { useProgressiveData } from "@/hooks/use-progressive-data";
 import { useScrollReset } from "@/hooks/use-scroll-reset";
 import { PersonRow } from "./person-row";
 
@@ -31,6 +31,7 @@ function PersonSearch({
     ? directory.search(typedText)
     : directory.listSorted("familyName").map((entry) => entry.person);
   const people = matches.filter((person) => !excludedIds?.includes(person.id));
+  const data = useProgressiveData(people, typedText);
 
   return (
     <>
@@ -51,13 +52,10 @@ function PersonSearch({
           />
         </Card>
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
-        data={people}
+        data={data}
         keyExtractor={(person) => person.id}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <RowGroupCell isFirst={index === 0} isLast={index === people.length - 1}>
             <PersonRow person={item} hasChevron={false} onPress={() => onPick(item)} />
