@@ -18,8 +18,8 @@ export interface SortedPeople {
   update(person: Person): void;
 }
 
-export const NO_NAME_SECTION = "Name unknown";
-export const NO_DATE_SECTION = "Date unknown";
+const NO_NAME_SECTION = "Name unknown";
+const NO_DATE_SECTION = "Date unknown";
 /** Sorts after every letter and digit. */
 const LAST_KEY = "\uffff";
 /** Sorts before every letter and the space. */
@@ -53,7 +53,7 @@ function createEntryFactory(order: PersonOrder): (person: Person) => PersonEntry
   };
 }
 
-export function compareEntries(left: PersonEntry, right: PersonEntry): number {
+function compareEntries(left: PersonEntry, right: PersonEntry): number {
   if (left.sortKey === right.sortKey) {
     return left.person.id < right.person.id ? -1 : 1;
   }

@@ -18,10 +18,10 @@ interface NameFieldProps {
 }
 
 export function NameField({ control, name }: NameFieldProps): ReactElement {
+  // The "no name" error is on the given name, and typing any name must clear it.
   const {
     field: { ref, value, onChange },
     fieldState,
-    // The "no name" error is on the given name, and typing any name must clear it.
   } = useController({ control, name, rules: { deps: "givenName" } });
   return (
     <TextField

@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import type { PersonOrder } from "@/domain/person-order";
 import { formatCount } from "@/domain/text";
+import { useFocusedValue } from "@/hooks/use-focused-value";
 import { useSelfPerson } from "@/hooks/use-kinship";
 import { type PeopleFilter, usePeopleList } from "@/hooks/use-people-list";
 import { useTable } from "@/hooks/use-records";
@@ -144,6 +145,6 @@ function PeopleBrowser(): ReactElement {
 }
 
 export function PeopleScreen(): ReactElement {
-  const hasPeople = useTable("people").size > 0;
+  const hasPeople = useFocusedValue(useTable("people").size > 0);
   return <Screen>{hasPeople ? <PeopleBrowser /> : <EmptyPeopleView />}</Screen>;
 }

@@ -31,6 +31,8 @@ test.each([
   ["the spouse as a stepchild's birth parent", ["A = S"], "child", "step", ["A step New", "S parent New"]],
   ["a marriage to the first parent", ["M > A"], "parent", undefined, ["New parent A", "M spouse New"]],
   ["a new parent for a linked sibling", ["A ~ B"], "parent", undefined, ["New parent A", "New parent B"]],
+  ["no earlier wife of a stepfather", ["M > A", "New = W"], "parent", "step", ["New step A", "M spouse New"]],
+  ["no new parent for a stepsibling", ["S >step A", "S > B"], "parent", undefined, ["New parent A"]],
   ["no child for a new spouse", ["A > C"], "spouse", undefined, ["A spouse New"]],
   ["both parents for a sibling", ["F M > A"], "sibling", undefined, ["F parent New", "M parent New"]],
   ["a sibling relation without parents", ["A = S"], "sibling", undefined, ["A sibling New"]],

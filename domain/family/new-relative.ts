@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 import type { Family, FamilyMember, FamilyRelation, RelativeLink } from "./graph";
 import { MAX_BIRTH_PARENTS, type ProposedLink, validateLinks } from "./link-rules";
-import { listBirthParentIds, listSiblingIds } from "./siblings";
+import { getSiblingNature, listBirthParentIds, listSiblingIds } from "./siblings";
 
 export type RelativeRole = "parent" | "spouse" | "sibling" | "child";
 
@@ -48,7 +48,7 @@ function offerOtherParents(family: Family, { from: parent, to: child, nature }: 
     type: "otherParent",
     thirdPerson: partner,
     link: { kind: "parent", from: partner, to: child, nature: otherNature },
-    isPreselected: partners.length === 1,
+    isPreselected: partners.length === 1 && family.getRelatives(child.id).parents.length === 0,
   }));
 }
 
@@ -65,7 +65,7 @@ function offerLinksOfParent(family: Family, { from: parent, to: child, nature }:
     type: "sharedChild",
     thirdPerson: sibling,
     link: { kind: "parent", from: parent, to: sibling, nature },
-    isPreselected: !nature,
+    isPreselected: !nature && !getSiblingNature(family, child.id, sibling.id),
   }));
   return [...spouseOffers, ...childOffers];
 }

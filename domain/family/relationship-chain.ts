@@ -6,7 +6,7 @@ import type { RelativeRole } from "./new-relative";
 import { listRelativeGroups } from "./relative-groups";
 
 /** `person` is the `term` of the previous person in the chain. */
-export interface ChainStep {
+interface ChainStep {
   readonly person: FamilyMember;
   readonly role: RelativeRole;
   readonly term: string;

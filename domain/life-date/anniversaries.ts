@@ -1,7 +1,7 @@
 import { getDaysInMonth } from "./calendar";
 import { getYear, type LifeDateFields, splitDate } from "./life-date";
 
-export interface Anniversary<T> {
+interface Anniversary<T> {
   readonly person: T;
   readonly event: "birth" | "death";
   readonly yearCount: number;

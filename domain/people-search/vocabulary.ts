@@ -5,7 +5,7 @@ export type SearchField = "name" | "birthName" | "detail";
 export type MatchType = "exact" | "variant" | "prefix" | "typo";
 
 /** The indexes of the entries that contain one term, by field. */
-export type Postings = Record<SearchField, number[]>;
+type Postings = Record<SearchField, number[]>;
 
 export interface Vocabulary {
   /** Returns the postings of each term in `text`, and creates the missing ones. */
@@ -27,6 +27,7 @@ const GENDERED_ENDINGS = [
   ["οσ", "ου"],
 ];
 const MIN_STEM_LENGTH = 3;
+const MIN_MISTYPED_PREFIX_LENGTH = 4;
 const APOSTROPHES = /['’]/g;
 
 /** Adds the joined form of "van der Berg" and the parts of "dell'Acqua", so either spelling finds the name. */
@@ -51,6 +52,21 @@ function listTranspositions(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },
     (_value, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+  );
+}
+
+/** True when one substitution, deletion, insertion or transposition makes `word` a prefix of `term`. */
+function isMistypedPrefix(word: string, term: string): boolean {
+  let index = 0;
+  while (index < word.length && word[index] === term[index]) {
+    index++;
+  }
+  const remainder = word.slice(index + 1);
+  return (
+    term.startsWith(remainder, index + 1) ||
+    term.startsWith(remainder, index) ||
+    term.startsWith(word[index] + remainder, index + 1) ||
+    term.startsWith(remainder[0] + word[index] + remainder.slice(1), index)
   );
 }
 
@@ -82,6 +98,13 @@ export function createVocabulary(): Vocabulary {
       if (allowsTypo) {
         postingsByTerm.fuzzyGet(word, 1).forEach(([postings]) => addMatch(postings, "typo"));
         listTranspositions(word).forEach((swapped) => addMatch(postingsByTerm.get(swapped), "typo"));
+      }
+      if (allowsTypo && matches.size === 0 && word.length >= MIN_MISTYPED_PREFIX_LENGTH) {
+        for (const [term, postings] of postingsByTerm.atPrefix(word[0])) {
+          if (isMistypedPrefix(word, term)) {
+            addMatch(postings, "typo");
+          }
+        }
       }
       return matches;
     },
