@@ -118,3 +118,9 @@ body {
     color: #ff8a80;
   }
 }
+
+/* A covered screen keeps its size on a phone. Under `display: none`, FlashList measures rows as 0 and renders them all. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
