@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText, Button, Chip, ListRow, RowGroupCell, Sheet } from "@/components/ui";
+import { AppText, Button, Chip, ListRow, RowGroupCell, Sheet, VirtualList } from "@/components/ui";
 import type { FamilyMember } from "@/domain/family";
 import type { PersonMatch } from "@/domain/gedcom";
 import { formatLifespan } from "@/domain/life-date";
@@ -32,7 +31,7 @@ export function MatchesSheet({ matches, acceptedMatches, onChange, onClose }: Ma
 
   return (
     <Sheet title="Same person?" layout="fill" footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
-      <FlashList
+      <VirtualList
         data={matches}
         extraData={acceptedMatches}
         keyExtractor={(match) => match.imported.id}
