@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { LibraryImage } from "@/components/photo/library-tile";
-import { ListRow, RowGroupCell, Sheet, StatusView } from "@/components/ui";
+import { ListRow, RowGroupCell, Sheet, StatusView, VirtualList } from "@/components/ui";
 import { formatDistance, getDistanceM } from "@/domain/geo";
 import { formatGroupTitle, type ImportGroup, listMergeTargets } from "@/domain/import";
 import { formatCount, joinDetails } from "@/domain/text";
@@ -17,7 +16,7 @@ export function JoinSheet({ group, groups, onPick, onClose }: JoinSheetProps): R
   const targets = listMergeTargets(groups, group);
   return (
     <Sheet title="Which is the same grave?" layout="fill" onClose={onClose}>
-      <FlashList
+      <VirtualList
         data={targets}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

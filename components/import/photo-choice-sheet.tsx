@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { xor } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { LibraryTile, TILE_COLUMN_COUNT } from "@/components/photo/library-tile";
-import { AppText, Button, FieldError, Sheet } from "@/components/ui";
+import { AppText, Button, FieldError, Sheet, VirtualList } from "@/components/ui";
 import type { ImportPhoto } from "@/domain/import";
 import { formatGraveTitle } from "@/domain/person-name";
 import { formatCount } from "@/domain/text";
@@ -39,7 +38,7 @@ export function PhotoChoiceSheet({
   );
   return (
     <Sheet title={props.title} layout="fill" footer={footer} onClose={props.onClose}>
-      <FlashList
+      <VirtualList
         data={photos}
         numColumns={TILE_COLUMN_COUNT}
         keyExtractor={({ assetId }) => assetId}

@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { partition } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { AppText } from "@/components/ui";
+import { AppText, VirtualList } from "@/components/ui";
 import { acceptGroup, type ImportGroup } from "@/domain/import";
 import { formatCount } from "@/domain/text";
 import type { ImportStore } from "@/store/import-store";
@@ -38,7 +37,7 @@ export function ReviewList({ store }: { store: ImportStore }): ReactElement {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => (item === UNPLACED_HEADING ? item : item.id)}
         getItemType={(item) => typeof item}

@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { format } from "date-fns/format";
 import { chunk, differenceBy, groupBy, unionBy } from "es-toolkit";
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
-import { AppText, Button, LoadingView, Notice, StatusView } from "@/components/ui";
+import { AppText, Button, LoadingView, Notice, StatusView, VirtualList } from "@/components/ui";
 import { useDevices } from "@/hooks/use-app-services";
 import { usePhotoLibrary } from "@/hooks/use-photo-library";
 import type { LibraryAsset } from "@/services/device/photo-library";
@@ -130,7 +129,7 @@ export function LibraryGrid({ selectedAssets, isImported, onChange }: LibraryGri
           action={{ label: "Allow more photos", onPress: () => photoLibrary.editLimitedSelection().then(reloadAssets) }}
         />
       )}
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => `${row.type} ${row.assets[0].id}`}
         getItemType={(row) => row.type}

@@ -1,7 +1,7 @@
-import { findRecordedPerson, type InscribedPerson, type Inscription, mergeInscriptions } from "../inscription";
+import { findRecordedPerson, type InscribedPerson } from "../inscription";
 import { formatGraveTitle } from "../person-name";
 import type { Draft, Person } from "../records";
-import { type ImportGroup, isUnread } from "./import-group";
+import { getGroupInscription, type ImportGroup, isUnread } from "./import-group";
 
 export interface PeopleLookup {
   searchPeople(text: string): Person[];
@@ -14,10 +14,6 @@ export interface PersonSuggestion {
   recorded: Person | undefined;
   /** True when `recorded` is saved with the grave instead of a new person. */
   isLinked: boolean;
-}
-
-export function getGroupInscription({ photos }: ImportGroup): Inscription {
-  return mergeInscriptions(photos.flatMap(({ inscription }) => inscription ?? []));
 }
 
 /** A name alone could be a living namesake, and a person in another grave is moved only on request. */

@@ -41,6 +41,12 @@ test("splitting gives each part the centroid of its photos", () => {
   expect(splitGroup(group, [group.photos[2].assetId], "new").map(getPinOffsetM)).toEqual([1, 6]);
 });
 
+test("splitting removes an edited person whose photo moved", () => {
+  const photos = [buildImportPhoto(0, ["ANA REYES 2004"]), buildImportPhoto(2, ["LUIS REYES 1997"])];
+  const group = buildImportGroup(photos, { editedPeople: [buildPerson(), buildPerson({ givenName: "Luis" })] });
+  expect(splitGroup(group, [photos[1].assetId], "new")[0].editedPeople).toMatchObject([{ givenName: "Ana" }]);
+});
+
 test("merging keeps a pin that the user set", () => {
   const target = buildGroupAt([0], { pin: getPositionAt(3, 0) });
   expect(getPinOffsetM(mergeGroups(target, buildGroupAt([20]), [], []))).toBe(3);

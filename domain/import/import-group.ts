@@ -1,7 +1,7 @@
 import { minBy, partition, sortBy } from "es-toolkit";
 import { type Coordinates, getDistanceM } from "../geo";
 import type { GraveDraft, Pin } from "../grave";
-import { type Inscription, subtractPeople } from "../inscription";
+import { type Inscription, mergeInscriptions, subtractPeople } from "../inscription";
 import { DEFAULT_CEMETERY_RADIUS_M, MAX_PHOTOS_PER_GRAVE } from "../records";
 import { clusterPhotos, getCentroid, GROUP_RADIUS_M } from "./cluster-photos";
 
@@ -51,6 +51,10 @@ export function createImportGroups(photos: readonly ImportPhoto[], newId: () => 
   return [...clusters, ...unplacedPhotos.map((photo) => [photo])].map((members) => createGroup(newId(), members));
 }
 
+export function getGroupInscription({ photos }: ImportGroup): Inscription {
+  return mergeInscriptions(photos.flatMap(({ inscription }) => inscription ?? []));
+}
+
 export function getPhotoLimit({ targetGrave }: ImportGroup): number {
   return Math.max(0, MAX_PHOTOS_PER_GRAVE - (targetGrave?.photoCount ?? 0));
 }
@@ -71,12 +75,15 @@ export function keepPhotos(group: ImportGroup, assetIds: readonly string[]): Imp
   );
 }
 
-/** Moves the photos in `assetIds` to a second group. */
+/** Moves the photos in `assetIds` to a second group, with the people who appear only on them. */
 export function splitGroup(group: ImportGroup, assetIds: readonly string[], newGroupId: string): ImportGroup[] {
   const [movedPhotos, keptPhotos] = partition(group.photos, ({ assetId }) => assetIds.includes(assetId));
   const newGroup = createGroup(newGroupId, movedPhotos);
+  const keptGroup = replacePhotos(group, keptPhotos);
+  const movedPeople = subtractPeople(getGroupInscription(newGroup).people, getGroupInscription(keptGroup).people);
+  const keptPeople = group.editedPeople && subtractPeople(group.editedPeople, movedPeople);
   return [
-    replacePhotos(group, keptPhotos),
+    { ...keptGroup, editedPeople: keptPeople },
     { ...newGroup, pin: newGroup.pin ?? group.pin, cemeteryName: group.cemeteryName },
   ];
 }

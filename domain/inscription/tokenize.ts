@@ -4,7 +4,7 @@ import { getWordRole, isAmbiguousWord, isFamilyNameParticle, type WordRole } fro
 
 const MIN_YEAR = 1700;
 
-export interface NameToken {
+interface NameToken {
   kind: "name";
   /** Consecutive capitalized words that are not in the vocabulary. */
   words: string[];

@@ -10,7 +10,7 @@ export const phoneTextRecognizer: TextRecognizer = {
       throw new Error("jpegUri must be an existing file:// URI");
     }
     const { blocks } = await TextRecognition.recognize(jpegUri);
-    // ML Kit's result has no defined block order, so the order comes from the frames.
+    // The native modules do not sort ML Kit's blocks, so the order comes from the frames.
     const lines = blocks.flatMap((block) => block.lines);
     return orderLinesForReading(lines.flatMap(({ text, frame }) => (frame ? { text, ...frame } : [])));
   },
