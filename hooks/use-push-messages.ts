@@ -15,7 +15,7 @@ function openFavor(favorId: string): void {
 
 /** A message always refreshes the favors on screen. It is announced only while notifications are on. */
 export function usePushMessages(): void {
-  const { push, storage } = useDevices();
+  const devices = useDevices();
   const { api } = useOpenAccount();
   const queryClient = useQueryClient();
   const isGuest = useIsGuest();
@@ -23,17 +23,17 @@ export function usePushMessages(): void {
   const isOnline = useIsOnline();
   const canReceive = !isGuest && isVisible && isOnline;
 
-  useEffect(() => push.onNotificationPress(openFavor), [push]);
+  useEffect(() => devices.push.onNotificationPress(openFavor), [devices]);
 
   useEffect(() => {
     if (!canReceive) {
       return undefined;
     }
-    return subscribeToPushMessages(push, api, async ({ title, favorId }) => {
+    return subscribeToPushMessages(devices, api, async ({ title, favorId }) => {
       void invalidateFavors(queryClient);
-      if (await readNotificationPreference(storage)) {
+      if (await readNotificationPreference(devices.storage)) {
         showSnackbar(title, { label: "View", onPress: () => openFavor(favorId) });
       }
     });
-  }, [canReceive, push, api, queryClient, storage]);
+  }, [canReceive, devices, api, queryClient]);
 }

@@ -3,15 +3,11 @@ import { type Coordinates, getDistanceM } from "../geo";
 export const NEARBY_DISTANCE_M = 1000;
 const PROOF_MARGIN_M = 100;
 
-/** Both rules also measure from the grave's own pin, because a large cemetery outgrows its recorded circle. */
 export interface GraveLocation extends Coordinates {
   cemetery: (Coordinates & { radiusM: number }) | null;
 }
 
-export function isNearby(position: Coordinates, grave: GraveLocation): boolean {
-  return [grave, grave.cemetery].some((point) => point && getDistanceM(position, point) <= NEARBY_DISTANCE_M);
-}
-
+/** The grave's own pin counts too, because a large cemetery outgrows its recorded circle. */
 export function isAtCemetery(position: Coordinates, grave: GraveLocation): boolean {
   const { cemetery } = grave;
   return (

@@ -1,7 +1,6 @@
-import { sortBy } from "es-toolkit";
 import type { Favor } from "@/domain/api/favors";
-import { isNearby, NEARBY_DISTANCE_M } from "@/domain/favor";
-import { type Coordinates, getDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "@/domain/geo";
+import { NEARBY_DISTANCE_M } from "@/domain/favor";
+import type { Coordinates } from "@/domain/geo";
 import type { ServerContext } from "../context";
 import type { FavorDetails } from "./repository";
 import { selectVisibleFavor, throwFavorNotFound } from "./visibility";
@@ -31,20 +30,12 @@ export async function listOwnFavors(context: ServerContext, userId: string): Pro
   return (await listVisibleFavors(context, userId, ids)).filter(({ role }) => role !== "visitor");
 }
 
-/** Returns other users' open favors, nearest first. */
 export async function listNearbyFavors(
   context: ServerContext,
   userId: string,
   position: Coordinates,
 ): Promise<Favor[]> {
-  const latitudeDelta = NEARBY_DISTANCE_M / METERS_PER_DEGREE;
-  const longitudeDelta = latitudeDelta / Math.cos(position.lat * RADIANS_PER_DEGREE);
   const now = context.clock.getNow().toISOString();
-  const candidates = (await context.storage.favors.listNear(position, latitudeDelta, longitudeDelta, now))
-    .filter(({ grave }) => isNearby(position, grave))
-    .map(({ id, grave }) => ({ id, distanceM: getDistanceM(position, grave) }));
-  const ids = sortBy(candidates, ["distanceM", "id"])
-    .slice(0, MAX_NEARBY_FAVORS)
-    .map(({ id }) => id);
-  return (await listVisibleFavors(context, userId, ids)).filter(({ role }) => role === "visitor");
+  const search = { userId, position, now, rangeM: NEARBY_DISTANCE_M, limit: MAX_NEARBY_FAVORS };
+  return listVisibleFavors(context, userId, await context.storage.favors.listNearbyIds(search));
 }

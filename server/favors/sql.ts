@@ -1,6 +1,7 @@
 import { getNextTimer } from "@/domain/favor";
+import { type Coordinates, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "@/domain/geo";
 import { type Database, selectTimestamp } from "../postgres/connection";
-import type { FavorDetails, FavorRepository, NearbyCandidate, StoredFavor } from "./repository";
+import type { FavorDetails, FavorRepository, StoredFavor } from "./repository";
 
 const FAVOR_COLUMN = `json_build_object(
   'id', favors.id,
@@ -18,18 +19,8 @@ const FAVOR_COLUMN = `json_build_object(
   'createdAt', ${selectTimestamp("favors.created_at")}
 ) AS favor`;
 
-const JOIN_GRAVE = `JOIN graves
-  ON graves.owner_id = favors.requester_id AND graves.id = favors.grave_id AND graves.deleted_at IS NULL`;
-
 const JOIN_CEMETERY = `JOIN cemeteries
   ON cemeteries.owner_id = graves.owner_id AND cemeteries.id = graves.cemetery_id AND cemeteries.deleted_at IS NULL`;
-
-const GRAVE_LOCATION_FIELDS = `
-  'lat', graves.lat,
-  'lng', graves.lng,
-  'cemetery', CASE WHEN cemeteries.id IS NOT NULL THEN
-    json_build_object('lat', cemeteries.lat, 'lng', cemeteries.lng, 'radiusM', cemeteries.radius_m)
-  END`;
 
 const BELONGS_TO_GRAVE = "owner_id = graves.owner_id AND grave_id = graves.id AND deleted_at IS NULL";
 
@@ -38,7 +29,11 @@ const SELECT_DETAILS = `
     (SELECT display_name FROM users WHERE id = favors.requester_id) AS "requesterName",
     (SELECT display_name FROM users WHERE id = favors.helper_id) AS "helperName",
     CASE WHEN graves.id IS NOT NULL THEN json_build_object(
-      ${GRAVE_LOCATION_FIELDS},
+      'lat', graves.lat,
+      'lng', graves.lng,
+      'cemetery', CASE WHEN cemeteries.id IS NOT NULL THEN
+        json_build_object('lat', cemeteries.lat, 'lng', cemeteries.lng, 'radiusM', cemeteries.radius_m)
+      END,
       'cemeteryName', cemeteries.name,
       'plotNote', graves.plot_note,
       'coverPhotoId', (SELECT id FROM photos WHERE ${BELONGS_TO_GRAVE} ORDER BY sort_index, id LIMIT 1),
@@ -47,21 +42,44 @@ const SELECT_DETAILS = `
         FROM people WHERE ${BELONGS_TO_GRAVE}
       )
     ) END AS grave
-  FROM favors LEFT ${JOIN_GRAVE} LEFT ${JOIN_CEMETERY}
+  FROM favors
+  LEFT JOIN graves ON graves.owner_id = requester_id AND graves.id = favors.grave_id AND graves.deleted_at IS NULL
+  LEFT ${JOIN_CEMETERY}
   WHERE favors.id = ANY($1) ORDER BY array_position($1, favors.id)`;
 
-/** $1 and $2 bound the latitude, $3 is the central longitude, $4 the longitude delta, and $5 the current time. */
-function selectNear(tableName: "graves" | "cemeteries"): string {
-  return `
-    SELECT favors.id, json_build_object(${GRAVE_LOCATION_FIELDS}) AS grave
-    FROM favors ${JOIN_GRAVE} LEFT ${JOIN_CEMETERY}
-    WHERE (favors.status = 'open' OR favors.due_at <= $5) AND favors.deadline > $5
-      AND ${tableName}.lat BETWEEN $1 AND $2
-      AND least(abs(${tableName}.lng - $3), 360 - abs(${tableName}.lng - $3)) <= $4`;
+/** The distance from the position ($1, $2) in degrees of latitude. Planar, which is within a meter at 1 km. */
+function selectDistance(tableName: string): string {
+  const longitudeDelta = `least(abs(${tableName}.lng - $2), 360 - abs(${tableName}.lng - $2))`;
+  return `(point(${tableName}.lat, ${longitudeDelta} * cosd($1)) <-> point($1, 0))`;
 }
 
-const SELECT_NEAR = `
-  SELECT DISTINCT ON (id) id, grave FROM (${selectNear("graves")} UNION ALL ${selectNear("cemeteries")}) AS candidates`;
+/** $3 is the range in degrees of latitude. The bounding box, with longitudes $7 to $8, is for the query planner. */
+function selectIsInRange(tableName: string): string {
+  return `${tableName}.lat BETWEEN $1::float8 - $3 AND $1::float8 + $3 AND ${tableName}.lng BETWEEN $7 AND $8
+    AND ${selectDistance(tableName)} <= $3`;
+}
+
+/** Returns every longitude when the range crosses the antimeridian. */
+function getLongitudeBounds({ lat, lng }: Coordinates, rangeDegrees: number): [min: number, max: number] {
+  const delta = rangeDegrees / Math.cos(lat * RADIANS_PER_DEGREE);
+  return Math.abs(lng) + delta > 180 ? [-180, 180] : [lng - delta, lng + delta];
+}
+
+/** The graves are sorted before the join, so in a busy cemetery it stops at the limit. */
+const SELECT_NEARBY_IDS = `
+  SELECT favors.id
+  FROM (
+    SELECT owner_id, id, ${selectDistance("graves")} AS distance
+    FROM graves WHERE deleted_at IS NULL AND ${selectIsInRange("graves")}
+    UNION ALL
+    SELECT graves.owner_id, graves.id, ${selectDistance("graves")}
+    FROM graves ${JOIN_CEMETERY}
+    WHERE graves.deleted_at IS NULL AND ${selectIsInRange("cemeteries")} AND ${selectDistance("graves")} > $3
+    ORDER BY distance, id
+  ) AS nearby_graves
+  JOIN favors ON requester_id = owner_id AND grave_id = nearby_graves.id
+  WHERE (status = 'open' OR (status = 'accepted' AND due_at <= $4)) AND deadline > $4 AND requester_id <> $5
+  ORDER BY distance, nearby_graves.id LIMIT $6`;
 
 const UPSERT_FAVOR = `
   INSERT INTO favors (
@@ -115,10 +133,12 @@ export function createFavorRepository(database: Database): FavorRepository {
       );
       return rows.map(({ id }) => id);
     },
-    async listNear({ lat, lng }, latitudeDelta, longitudeDelta, now) {
-      const values = [lat - latitudeDelta, lat + latitudeDelta, lng, longitudeDelta, now];
-      const { rows } = await database.query<NearbyCandidate>(SELECT_NEAR, values);
-      return rows;
+    async listNearbyIds({ position, rangeM, now, userId, limit }) {
+      const rangeDegrees = rangeM / METERS_PER_DEGREE;
+      const longitudeBounds = getLongitudeBounds(position, rangeDegrees);
+      const values = [position.lat, position.lng, rangeDegrees, now, userId, limit, ...longitudeBounds];
+      const { rows } = await database.query<{ id: string }>(SELECT_NEARBY_IDS, values);
+      return rows.map(({ id }) => id);
     },
   };
 }

@@ -1,25 +1,31 @@
-import { noop } from "es-toolkit";
 import { okResponseSchema } from "@/domain/api/common";
 import type { PushMessage } from "@/domain/api/push";
+import { UserFacingError } from "@/domain/user-facing-error";
 import type { ApiClient } from "@/services/api/api-client";
-import type { PushChannel } from "@/services/device/push-channel";
+import type { Devices } from "@/services/device/devices";
 import { createRetryingTask } from "@/services/sync/retrying-task";
 
 /** Registers the device for the account of `api`, then delivers its messages. Returns the unsubscribe function. */
 export function subscribeToPushMessages(
-  push: PushChannel,
+  { push, crashReporter }: Devices,
   api: ApiClient,
   handler: (message: PushMessage) => Promise<void>,
 ): () => void {
   let isStopped = false;
   let unsubscribe: (() => void) | undefined;
 
+  function reportDefect(error: unknown): void {
+    if (!(error instanceof UserFacingError)) {
+      crashReporter?.reportError(error);
+    }
+  }
+
   const registration = createRetryingTask(async () => {
     await api.request("PUT", "/me/push-token", okResponseSchema, { body: { pushToken: await push.register() } });
     if (!isStopped) {
       unsubscribe = push.onMessage(handler);
     }
-  }, noop);
+  }, reportDefect);
   void registration.run();
 
   return () => {

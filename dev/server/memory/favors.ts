@@ -1,6 +1,6 @@
 import { orderBy, sortBy } from "es-toolkit";
-import { getFavorRole, getNextTimer } from "@/domain/favor";
-import { type Coordinates, wrapDegrees } from "@/domain/geo";
+import { applyTimers, getFavorRole, getNextTimer } from "@/domain/favor";
+import { type Coordinates, getDistanceM } from "@/domain/geo";
 import type { FavorDetails, FavorGrave, FavorRepository, StoredFavor } from "@/server/favors/repository";
 import type { Repositories } from "@/server/storage";
 import { findGraveDetails } from "@/server/sync/read-records";
@@ -67,15 +67,20 @@ export function createMemoryFavors(database: MemoryDatabase, getRepositories: ()
       const inProgressFirst = sortBy(newestFirst, [(favor) => getNextTimer(favor) === null]);
       return inProgressFirst.slice(0, limit).map(({ id }) => id);
     },
-    async listNear(center, latitudeDelta, longitudeDelta, now) {
-      const isInRange = ({ lat, lng }: Coordinates): boolean =>
-        Math.abs(lat - center.lat) <= latitudeDelta && Math.abs(wrapDegrees(lng - center.lng)) <= longitudeDelta;
-      const candidates = [...favors.values()].filter(
-        (favor) => (favor.status === "open" || isDue(favor, now)) && favor.deadline > now,
+    async listNearbyIds({ userId, position, rangeM, now, limit }) {
+      const isInRange = (point: Coordinates | null): boolean =>
+        point !== null && getDistanceM(position, point) <= rangeM;
+      const openFavors = [...favors.values()].filter(
+        (favor) => favor.requesterId !== userId && applyTimers(favor, now).status === "open",
       );
-      return (await Promise.all(candidates.map(getDetails))).flatMap(({ favor, grave }) =>
-        grave && [grave, grave.cemetery ?? grave].some(isInRange) ? { id: favor.id, grave } : [],
+      const matches = (await Promise.all(openFavors.map(getDetails))).flatMap(({ favor, grave }) =>
+        grave && [grave, grave.cemetery].some(isInRange)
+          ? { id: favor.id, distanceM: getDistanceM(position, grave) }
+          : [],
       );
+      return sortBy(matches, ["distanceM", "id"])
+        .slice(0, limit)
+        .map(({ id }) => id);
     },
   };
 }
