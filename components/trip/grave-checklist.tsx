@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { difference, union, xor } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { GraveRow } from "@/components/grave/grave-row";
-import { AppText, Button, RowGroupCell, SearchField, StatusView } from "@/components/ui";
+import { AppText, Button, RowGroupCell, SearchField, StatusView, VirtualList } from "@/components/ui";
 import type { Grave } from "@/domain/records";
 import { formatInteger } from "@/domain/text";
 import { STOP_LIMIT_MESSAGE } from "@/domain/trip";
@@ -61,13 +60,10 @@ export function GraveChecklist({ graves, selectedIds, maxCount, onChange, header
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       extraData={selectedIds}
       keyExtractor={(grave) => grave.id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={
         <StatusView icon="search" title="No grave matches" message="Try fewer letters or another name." />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { orderBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -13,6 +12,7 @@ import {
   Section,
   StatusView,
   TabHeader,
+  VirtualList,
 } from "@/components/ui";
 import type { Trip } from "@/domain/records";
 import { formatCount, joinDetails } from "@/domain/text";
@@ -107,10 +107,9 @@ export function TripsScreen(): ReactElement {
         subtitle={formatCount(trips.size, "trip")}
         actions={<IconButton icon="add" label="New trip" variant="primary" onPress={openTripForm} />}
       />
-      <FlashList
+      <VirtualList
         data={createListItems(trips.list().map(resolveTrip))}
         keyExtractor={(item) => item.details.trip.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
         renderItem={({ item }) => <TripRow {...item} />}
       />

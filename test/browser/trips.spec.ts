@@ -71,11 +71,23 @@ test("buttons reorder a stop without dragging", async ({ phone }) => {
 test("a 51st stop is refused", async ({ phone }) => {
   const records = buildGraveRow(51);
   await phone.saveRecords(records);
-  await phone.pushRoute(`/trip/new?graveIds=${records.graves.slice(1).map((grave) => grave.id)}`);
-  await phone.page.getByRole("checkbox", { name: "Person0" }).click();
+  await phone.pushRoute(`/trip/new?graveIds=${records.graves.slice(0, 50).map((grave) => grave.id)}`);
+  await phone.page.getByRole("searchbox", { name: "Search graves" }).pressSequentially("Person50");
+  await phone.page.getByRole("checkbox", { name: "Person50" }).click();
   await expect(phone.getText("A trip can have up to 50 stops")).toBeVisible();
   await phone.pressButton("OK");
   await expect(phone.getText("50 of 51 selected")).toBeVisible();
+});
+
+test("Add to trip inserts a grave along the planned route", async ({ phone }) => {
+  const records = buildCemeteryRecords({ Ana: [0, 40], Bruno: [0, 90], Clara: [0, 150] });
+  const [anaGrave, brunoGrave, claraGrave] = records.graves;
+  await phone.saveRecords({ ...records, trips: [buildTrip([anaGrave, claraGrave])] });
+  await phone.pushRoute(`/grave/${brunoGrave.id}`);
+  await phone.pressButton("Add to trip");
+  await phone.pressButton(/2 stops/);
+  await phone.pressButton("Open trip");
+  await expect(getStopRows(phone)).toHaveText([/Ana/, /Bruno/, /Clara/]);
 });
 
 test("with location denied, the route starts from the first ticked grave", async ({ phone }) => {
