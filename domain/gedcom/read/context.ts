@@ -44,12 +44,14 @@ export class ReadContext {
 
   /** Like `readText`, for a name, date or place: whitespace is collapsed and accents are composed. */
   readLine(node: GedcomNode | undefined): string {
-    const value = node === undefined ? "" : node.value.trim();
-    if (!SPECIAL_CHARACTER.test(value) && !value.includes("  ")) {
-      return value;
+    if (node === undefined || this.isOwnExport) {
+      return this.readText(node);
     }
-    const text = this.readText(node);
-    return this.isOwnExport ? text : text.replace(/\s{2,}|[^\S ]/g, " ").normalize("NFC");
+    const value = node.value.trim();
+    if (SPECIAL_CHARACTER.test(value)) {
+      return this.readText(node).replace(/\s+/g, " ").normalize("NFC");
+    }
+    return value.includes("  ") ? value.replace(/ {2,}/g, " ") : value;
   }
 
   /** Returns `null` when a `LifeDate` cannot hold the value. Cached, because the same years and dates recur. */

@@ -5,7 +5,7 @@ const YEAR_WITH_SUFFIX = /\d\d(\d\d) ?- ?(\d\d?)$/;
 
 /** "1900-05" can mean 1900 to 1905 as well as May 1900. */
 function isAbbreviatedRange(text: string): boolean {
-  const match = YEAR_WITH_SUFFIX.exec(text);
+  const match = text.includes("-") ? YEAR_WITH_SUFFIX.exec(text) : null;
   return match !== null && Number(match[2]) > Number(match[1].slice(-match[2].length));
 }
 

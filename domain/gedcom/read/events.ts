@@ -186,5 +186,9 @@ export function readEventIntoNotes(
   context: ReadContext,
 ): void {
   const { description, dateNode, place, address } = readEventDetails(node, label, draft, context);
+  if (node.children.length === 0) {
+    addFactLine(draft, label, description);
+    return;
+  }
   addFactLine(draft, label, [description, context.readLine(dateNode), address, place].filter(Boolean).join(", "));
 }

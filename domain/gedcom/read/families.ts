@@ -142,8 +142,10 @@ export function linkFamilies(
 
 /** Only people have notes, so a family's notes go to its partners or, when it has none, to its first child. */
 export function shareFamilyNotes({ husband, wife, children, noteNodes }: FamilyDraft): void {
-  for (const node of noteNodes) {
-    const recipients = husband || wife ? [husband, wife] : [children.keys().next().value];
-    recipients.forEach((recipient) => recipient?.noteNodes.push(node));
+  if (noteNodes.length === 0) {
+    return;
+  }
+  for (const recipient of husband || wife ? [husband, wife] : [children.keys().next().value]) {
+    noteNodes.forEach((node) => recipient?.noteNodes.push(node));
   }
 }

@@ -35,7 +35,8 @@ export function assignNotes(
     return;
   }
   let notes = factLines.join("\n");
-  for (const paragraph of uniq(noteNodes.map((node) => resolveNote(node, sharedNotes, context)))) {
+  const paragraphs = noteNodes.map((node) => resolveNote(node, sharedNotes, context));
+  for (const paragraph of paragraphs.length > 1 ? uniq(paragraphs) : paragraphs) {
     if (paragraph !== "" && notes.length <= MAX_NOTES_LENGTH) {
       notes = notes === "" ? paragraph : `${notes}\n\n${paragraph}`;
     }

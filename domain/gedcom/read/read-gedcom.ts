@@ -44,7 +44,6 @@ function addByXref<T>(target: Map<string, T>, xref: string | undefined, value: T
 function addRecord(record: GedcomNode, index: RecordIndex, newId: () => string, context: ReadContext): void {
   switch (record.tag) {
     case "INDI": {
-      assertWithinLimit(index.individuals.size + 1, MAX_GEDCOM_PEOPLE, "people");
       const id = newId();
       addByXref(index.individuals, record.xref, readIndividual(record, index.individuals.size, id, context), context);
       if (context.isOwnExport) {
@@ -53,7 +52,6 @@ function addRecord(record: GedcomNode, index: RecordIndex, newId: () => string, 
       break;
     }
     case "FAM":
-      assertWithinLimit(index.families.size + 1, MAX_GEDCOM_RELATIONS, "families");
       addByXref(index.families, record.xref, readFamily(record, context), context);
       break;
     case "NOTE":
@@ -82,6 +80,11 @@ function addRecord(record: GedcomNode, index: RecordIndex, newId: () => string, 
     case "TRLR":
       index.hasTrailer = true;
   }
+}
+
+function assertRecordCounts({ individuals, families }: RecordIndex): void {
+  assertWithinLimit(individuals.size, MAX_GEDCOM_PEOPLE, "people");
+  assertWithinLimit(families.size, MAX_GEDCOM_RELATIONS, "families");
 }
 
 function listBurials(people: readonly FamilyMember[]): Burial[] {
@@ -156,8 +159,10 @@ export async function readGedcom(
   });
   for (const { text, progress } of decodeChunks(bytes, encoding)) {
     parser.write(text);
+    assertRecordCounts(index);
     await onProgress?.(progress * PARSING_SHARE);
   }
   parser.end();
+  assertRecordCounts(index);
   return resolveRecords(index, newId, context, scaleProgress(onProgress, PARSING_SHARE, 1));
 }
