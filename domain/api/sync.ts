@@ -2,12 +2,13 @@ import { mapValues } from "es-toolkit";
 import { z } from "zod";
 import { idSchema, type RecordBatch, recordSchemas, TABLE_NAMES, timestampSchema } from "../records";
 
-/** A page, in either direction, ends at the record that reaches one of these two limits. */
-export const MAX_PAGE_RECORD_COUNT = 2000;
+/** Small enough that a phone parses and stores one page without delaying a tap. */
+export const MAX_PAGE_RECORD_COUNT = 500;
 /** In UTF-16 code units of JSON. */
 const MAX_PAGE_JSON_LENGTH = 500_000;
 /** A full page and one more record at its largest, at three bytes per code unit, with room to spare. */
 export const MAX_SYNC_BODY_BYTES = 2 * 1024 * 1024;
+export const MAX_SYNC_RECORD_COUNT = 2000;
 
 const tableNameSchema = z.enum(TABLE_NAMES);
 
@@ -37,7 +38,7 @@ export const syncResponseSchema = z.object({
 });
 export type SyncResponse = z.output<typeof syncResponseSchema>;
 
-/** Returns the leading `items` that fit in one page. It reads no further than that. */
+/** Returns the leading `items` up to the one that reaches a page limit. It reads no further than that. */
 export function takePage<T>(items: Iterable<T>, getJsonLength: (item: T) => number): T[] {
   const page: T[] = [];
   let jsonLength = 0;

@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { MAX_PAGE_RECORD_COUNT, type Refusal, type SyncRequest } from "@/domain/api/sync";
+import { MAX_SYNC_RECORD_COUNT, type Refusal, type SyncRequest } from "@/domain/api/sync";
 import {
   isNewerVersion,
   type RecordBatch,
@@ -37,8 +37,8 @@ function validateTable(tableName: TableName, inputs: readonly unknown[], refusal
 }
 
 export function validateRecords(inputs: SyncRequest["records"]): { batch: RecordBatch; refusals: Refusal[] } {
-  if (sumBy(Object.values(inputs), (records) => records.length) > MAX_PAGE_RECORD_COUNT) {
-    throw new HttpError(413, "too_large", `Send up to ${formatInteger(MAX_PAGE_RECORD_COUNT)} records at a time.`);
+  if (sumBy(Object.values(inputs), (records) => records.length) > MAX_SYNC_RECORD_COUNT) {
+    throw new HttpError(413, "too_large", `Send up to ${formatInteger(MAX_SYNC_RECORD_COUNT)} records at a time.`);
   }
   const refusals: Refusal[] = [];
   const entries = TABLE_NAMES.flatMap((name) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mapValues, range } from "es-toolkit";
 import { beforeEach, expect, test } from "vitest";
-import { MAX_PAGE_RECORD_COUNT } from "@/domain/api/sync";
+import { MAX_PAGE_RECORD_COUNT, MAX_SYNC_RECORD_COUNT } from "@/domain/api/sync";
 import { MAX_NOTES_LENGTH, PROFILE_ID, recordSchemas } from "@/domain/records";
 import { buildCemetery, buildGrave, buildPerson, buildPhoto, buildRelation } from "@/test/support/record-builders";
 import { describeOnEachStorage } from "./support/test-server";
@@ -143,7 +143,7 @@ describeOnEachStorage("sync", (server) => {
 
   test("refuses more records than a page holds", async () => {
     const response = await client.request("POST", "/sync", {
-      records: { people: buildPeople(MAX_PAGE_RECORD_COUNT + 1) },
+      records: { people: buildPeople(MAX_SYNC_RECORD_COUNT + 1) },
     });
     expect([response.status, response.body.error.message]).toEqual([413, "Send up to 2,000 records at a time."]);
   });

@@ -4,7 +4,7 @@ import { startTemporaryServer } from "@/dev/server/temporary-server";
 import { createEmail, createGuest, signIn, TestClient } from "./test-client";
 
 /** Starts a temporary server whose clock stands still until `clock.advance(ms)` moves it. */
-export async function startTestServer(options = {}) {
+async function startTestServer(options = {}) {
   let nowMs = Date.now();
   const clock = { getNow: () => new Date(nowMs), advance: (durationMs) => (nowMs += durationMs) };
   const server = await startTemporaryServer({ clock, ...options });

@@ -15,7 +15,7 @@ export async function openSignedInPhone(openPhone, { client = undefined, simulat
 }
 
 /** Resolves after the phone has exchanged its records and uploaded its photos. */
-export function syncPhone(phone) {
+function syncPhone(phone) {
   return phone.page.evaluate(async () => (await window.devControls.getAccount()).sync.syncNow());
 }
 
