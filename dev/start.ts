@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { omit } from "es-toolkit";
 import getPort from "get-port";
 import { createLogger } from "@/server/logger";
+import { waitForStopSignal } from "@/server/stop-signal";
 import { ensureDevDatabase } from "./server/databases";
 import { type DevServer, openStorage, startDevServer } from "./server/dev-server";
 import { startWebDevServer } from "./tooling/web-app";
@@ -14,7 +15,7 @@ async function runWebApp(server: DevServer): Promise<void> {
   const appPort = await getPort({ port: 8081 });
   const metro = startWebDevServer(appPort, { EXPO_PUBLIC_API_URL: server.url });
   console.log(`App:     http://localhost:${appPort}\nServer:  ${server.url}\nMailbox: ${server.url}/dev/mailbox`);
-  await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM"), once(metro, "exit")]);
+  await Promise.race([waitForStopSignal(), once(metro, "exit")]);
   metro.kill();
 }
 

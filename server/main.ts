@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { createRemoteJWKSet } from "jose";
 import { createServer } from "./create-server";
 import { createLogger } from "./logger";
@@ -7,6 +6,7 @@ import { openImageStore } from "./photos/image-store";
 import { migrateDatabase } from "./postgres/migrate";
 import { createPostgresStorage } from "./postgres/postgres-storage";
 import { readSettings } from "./settings";
+import { waitForStopSignal } from "./stop-signal";
 
 const GOOGLE_KEYS_URL = "https://www.googleapis.com/oauth2/v3/certs";
 
@@ -25,7 +25,7 @@ async function runServer(): Promise<void> {
     clock: { getNow: () => new Date() },
     logger,
   });
-  const stopSignal = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+  const stopSignal = waitForStopSignal();
   logger.info({ port: await server.listen(settings.PORT, settings.HOST) }, "Listening");
 
   await stopSignal;
