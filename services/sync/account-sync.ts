@@ -152,6 +152,10 @@ export function startAccountSync(context: SyncContext): AccountSync {
       }
     },
     async isEverythingOnServer() {
+      // A repair loses upload states, and only a sync finds out again which files the server lacks.
+      if (status.getState().syncedAtMs === null) {
+        return false;
+      }
       const files = await listPhotoFiles(context);
       const { photos } = database.records.getState();
       const hasDraftPhoto = files.some(({ photoId }) => !photos.get(photoId) && !database.isDeleted("photos", photoId));

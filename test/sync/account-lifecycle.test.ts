@@ -10,6 +10,10 @@ const server = setUpTestServer();
 const getUserId = (device) => device.account.session.state.getState().user.id;
 const listAccountValues = (device) => [...device.storage.values.keys()].filter((key) => key.startsWith("account/"));
 
+function failRoutes(prefix) {
+  return (route) => (route.startsWith(prefix) ? new Response("", { status: 502 }) : null);
+}
+
 async function openSyncedGuest() {
   const device = await openGuestDevice(server);
   const records = await device.addGrave();
@@ -94,10 +98,7 @@ test("signing out of a fully synced account leaves nothing on the device", async
 
 test.each([
   ["offline", { isOnline: false }],
-  [
-    "with a photo waiting",
-    { interceptRequest: (route) => (route.startsWith("PUT") ? new Response("", { status: 502 }) : null) },
-  ],
+  ["with a photo waiting", { interceptRequest: failRoutes("PUT /photos") }],
 ])("signing out %s keeps what is unsynced for the next sign-in", async (_name, fault) => {
   const client = await createSavedUser(server.url);
   const device = Object.assign(await openSignedInDevice(server, client), fault);
@@ -110,6 +111,19 @@ test.each([
   await device.accounts.signIn({ email: client.user.email, password: PASSWORD });
   await device.syncNow();
   expect(await client.sync()).toMatchObject({ records: { graves: [grave] }, missingPhotoIds: [] });
+});
+
+test("signing out right after a repair keeps a photo that was never uploaded", async () => {
+  const device = await openSignedInDevice(server, await createSavedUser(server.url));
+  device.interceptRequest = failRoutes("PUT /photos");
+  const { photo } = await device.addGrave();
+  await expect(device.syncNow()).rejects.toThrow("could not be reached");
+  const [key, value] = [...device.storage.values].find((entry) => entry[1].includes(photo.id));
+  device.storage.values.set(key, value.slice(1));
+  device.interceptRequest = failRoutes("POST /sync");
+  await device.restartApp();
+  await device.accounts.signOut(device.account);
+  expect(device.files.size).toBe(2);
 });
 
 test("a device whose session a reset ended keeps its edits, and syncs them after signing in", async () => {
