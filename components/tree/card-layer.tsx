@@ -14,29 +14,37 @@ import { CARD_PADDING, PersonCard } from "./person-card";
 import { SlotCard } from "./slot-card";
 import type { TreeCamera } from "./use-tree-camera";
 
-/** Enough to fill the screen at any scale at which names can be read. */
-const MAX_MOUNTED_CARDS = 64;
+/** Each count fills the screen with cards: the first down to `NEAR_SCALE`, the second while names can be read. */
+const MOUNTED_CARD_COUNTS = { near: 32, far: 80 };
+const NEAR_SCALE = 0.75;
 /** The pan distance, in screen points, after which the mounted cards are chosen again. */
 const REMOUNT_DISTANCE = 120;
 const NO_PADDING: Point = { x: 0, y: 0 };
 const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 
-/** Returns the approximate point of the tree that is in the middle of the frame. It is updated only if `isEnabled`. */
-function useViewCenter({ targetCamera }: TreeCamera, { focus, frame }: Scene, isEnabled: boolean): Point {
-  const [center, setCenter] = useState(focus);
-  const reportedCenter = useSharedValue(focus);
+/** Returns the cards around the middle of the frame. It causes no render in a tree that is always mounted whole. */
+function useMountedCards(
+  cards: readonly TreeCard[],
+  { targetCamera }: TreeCamera,
+  { focus, frame }: Scene,
+): TreeCard[] {
+  const [view, setView] = useState({ ...focus, count: MOUNTED_CARD_COUNTS.near });
+  const reportedView = useSharedValue(view);
+  const isEnabled = cards.length > MOUNTED_CARD_COUNTS.near;
   useAnimatedReaction(
     () => targetCamera.get(),
     (camera) => {
-      const next = toTreePoint(camera, getCenter(frame));
-      const previous = reportedCenter.get();
-      if (isEnabled && Math.hypot(next.x - previous.x, next.y - previous.y) * camera.scale > REMOUNT_DISTANCE) {
-        reportedCenter.set(next);
-        scheduleOnRN(setCenter, next);
+      const { x, y } = toTreePoint(camera, getCenter(frame));
+      const count = camera.scale < NEAR_SCALE ? MOUNTED_CARD_COUNTS.far : MOUNTED_CARD_COUNTS.near;
+      const previous = reportedView.get();
+      const hasMoved = Math.hypot(x - previous.x, y - previous.y) * camera.scale > REMOUNT_DISTANCE;
+      if (isEnabled && (hasMoved || count !== previous.count)) {
+        reportedView.set({ x, y, count });
+        scheduleOnRN(setView, { x, y, count });
       }
     },
   );
-  return center;
+  return listNearestCards(cards, { x: view.x - focus.x, y: view.y - focus.y }, view.count);
 }
 
 interface PositionedProps {
@@ -90,8 +98,7 @@ export function CardLayer({
 }: CardLayerProps): ReactElement {
   const { camera } = treeCamera;
   const { bounds, focus: origin } = scene;
-  const viewCenter = useViewCenter(treeCamera, scene, layout.cards.length > MAX_MOUNTED_CARDS);
-  const layoutCenter = { x: viewCenter.x - origin.x, y: viewCenter.y - origin.y };
+  const mountedCards = useMountedCards(layout.cards, treeCamera, scene);
   const shownIds = new Set(layout.cards.map((card) => card.personId));
   const cameraStyle = useAnimatedStyle(() => {
     const { x, y, scale } = camera.get();
@@ -109,7 +116,7 @@ export function CardLayer({
         cameraStyle,
       ]}
     >
-      {listNearestCards(layout.cards, layoutCenter, MAX_MOUNTED_CARDS).map((card) => (
+      {mountedCards.map((card) => (
         <Positioned key={card.key} rectangle={card} origin={origin} padding={CARD_PADDING}>
           <PersonCard card={card} shownIds={shownIds} onPress={onPressCard} onLongPress={onLongPressCard} />
         </Positioned>

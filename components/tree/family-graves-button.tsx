@@ -47,8 +47,7 @@ export function FamilyGravesButton({ personId }: { personId: string }): ReactEle
                 title={cemeteries.get(group.cemeteryId)?.name}
                 subtitle={joinDetails(
                   formatCount(group.graves.length, "family grave"),
-                  group.graves.length > MAX_TRIP_STOPS &&
-                    `The trip takes the ${MAX_TRIP_STOPS} of the closest relatives`,
+                  group.graves.length > MAX_TRIP_STOPS && `A trip takes ${MAX_TRIP_STOPS}, closest relatives first`,
                 )}
                 onPress={() => planTrip(group)}
               />

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PersonAvatar } from "@/components/person/person-avatar";
@@ -25,6 +25,8 @@ interface FocusPanelProps {
 export function FocusPanel({ person, onOpenPerson, onAddRelative }: FocusPanelProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const summary = useGraveSummary(person.graveId);
+  // Finding the family's graves can visit hundreds of people, so it waits until the tree has re-centered.
+  const deferredPersonId = useDeferredValue(person.id);
   const name = formatPersonName(person);
   const details = joinDetails(useKinshipLabel(person.id) ?? formatLifespan(person), summary?.cemetery?.name);
   return (
@@ -43,7 +45,7 @@ export function FocusPanel({ person, onOpenPerson, onAddRelative }: FocusPanelPr
         </View>
         <Icon name="chevronRight" size={18} color="muted" />
       </PressTarget>
-      <ChipScroller key={person.id}>
+      <ChipScroller>
         {summary && (
           <Button
             size="small"
@@ -53,7 +55,7 @@ export function FocusPanel({ person, onOpenPerson, onAddRelative }: FocusPanelPr
             onPress={() => router.push(`/grave/${summary.grave.id}`)}
           />
         )}
-        <FamilyGravesButton personId={person.id} />
+        <FamilyGravesButton personId={deferredPersonId} />
         <Button size="small" variant="tinted" icon="addPerson" label="Add relative" onPress={onAddRelative} />
       </ChipScroller>
     </Card>

@@ -1,11 +1,11 @@
-import { Canvas, DashPathEffect, Group, Path } from "@shopify/react-native-skia";
+import { Canvas, DashPathEffect, Group, Path, type SkPath } from "@shopify/react-native-skia";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { type DerivedValue, useDerivedValue, useSharedValue, withDelay, withTiming } from "react-native-reanimated";
 import type { Point, TreeLayout } from "@/domain/family/tree-layout";
 import { useColorToken } from "@/hooks/use-color-token";
-import { type Camera, OVERVIEW_SCALE, TRANSITION_DURATION_MS } from "./camera";
-import { createTreePaths } from "./tree-paths";
+import { type Camera, TRANSITION_DURATION_MS } from "./camera";
+import { createCardsPath, createLinePaths } from "./tree-paths";
 
 const LINE_WIDTH = 1.5;
 const MIN_SCREEN_LINE_WIDTH = 0.6;
@@ -15,6 +15,7 @@ interface TreeCanvasProps {
   layout: TreeLayout;
   origin: Point;
   camera: DerivedValue<Camera>;
+  isOverview: boolean;
 }
 
 interface TreeDrawingProps extends TreeCanvasProps {
@@ -22,11 +23,14 @@ interface TreeDrawingProps extends TreeCanvasProps {
   colors: Record<"line" | "card" | "accent", string>;
 }
 
-function TreeDrawing({ layout, origin, camera, colors }: TreeDrawingProps): ReactElement {
-  const paths = createTreePaths(layout);
+function Paths({ paths }: { paths: readonly SkPath[] }): ReactElement[] {
+  return paths.map((path, index) => <Path key={index} path={path} />);
+}
+
+function TreeDrawing({ layout, origin, camera, isOverview, colors }: TreeDrawingProps): ReactElement {
+  const linePaths = createLinePaths(layout);
   const opacity = useSharedValue(0);
   const strokeWidth = useDerivedValue(() => Math.max(LINE_WIDTH, MIN_SCREEN_LINE_WIDTH / camera.get().scale));
-  const cardOpacity = useDerivedValue((): number => (camera.get().scale < OVERVIEW_SCALE ? 1 : 0));
   const transform = useDerivedValue(() => {
     const { x, y, scale } = camera.get();
     return [{ translateX: x + origin.x * scale }, { translateY: y + origin.y * scale }, { scale }];
@@ -39,17 +43,15 @@ function TreeDrawing({ layout, origin, camera, colors }: TreeDrawingProps): Reac
   }, [opacity]);
 
   return (
-    <Group transform={transform} opacity={opacity}>
-      <Group style="stroke" strokeWidth={strokeWidth} color={colors.line}>
-        <Path path={paths.solidLines} />
-        <Path path={paths.dashedLines}>
-          <DashPathEffect intervals={DASH_INTERVALS} />
-        </Path>
-        <Path path={paths.ancestorLines} color={colors.accent} />
+    <Group transform={transform} opacity={opacity} style="stroke" strokeWidth={strokeWidth} color={colors.line}>
+      <Paths paths={linePaths.solid} />
+      <Group>
+        <DashPathEffect intervals={DASH_INTERVALS} />
+        <Paths paths={linePaths.dashed} />
       </Group>
-      <Group opacity={cardOpacity}>
-        <Path path={paths.cards} color={colors.card} />
-        <Path path={paths.cards} color={colors.line} style="stroke" strokeWidth={strokeWidth} />
+      {isOverview && <Path path={createCardsPath(layout.cards)} />}
+      <Group color={colors.accent}>
+        <Paths paths={linePaths.ancestral} />
       </Group>
     </Group>
   );

@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { sortBy, upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { PersonRow } from "@/components/person/person-row";
-import { RowGroupCell, Sheet } from "@/components/ui";
+import { RowGroupCell, Sheet, VirtualList } from "@/components/ui";
 import type { TreeCard } from "@/domain/family/tree-layout";
 import { formatLifespan } from "@/domain/life-date";
 import { formatCount, joinDetails } from "@/domain/text";
@@ -24,7 +23,7 @@ export function TreeListSheet({ cards, onPick, onClose }: TreeListSheetProps): R
   });
   return (
     <Sheet title={`${formatCount(entries.length, "person", "people")} shown`} layout="fill" onClose={onClose}>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={({ card }) => card.key}
         renderItem={({ item: { card, person }, index }) => (

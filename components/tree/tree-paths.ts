@@ -1,8 +1,11 @@
 import { Skia, type SkPath } from "@shopify/react-native-skia";
+import { chunk, partition } from "es-toolkit";
 import type { Point, Rectangle, TreeLayout, TreeLink } from "@/domain/family/tree-layout";
 
 const CORNER_RADIUS = 10;
 const CARD_RADIUS = 16;
+/** Skia skips a path whose bounds are off screen, so short paths keep the cost of a frame low in a large tree. */
+const LINKS_PER_PATH = 32;
 
 function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
@@ -23,7 +26,7 @@ function createLinesPath(links: readonly TreeLink[]): SkPath {
   return builder.detach();
 }
 
-function createCardsPath(cards: readonly Rectangle[]): SkPath {
+export function createCardsPath(cards: readonly Rectangle[]): SkPath {
   const builder = Skia.PathBuilder.Make();
   for (const { x, y, width, height } of cards) {
     builder.addRRect({ rect: { x, y, width, height }, rx: CARD_RADIUS, ry: CARD_RADIUS });
@@ -35,17 +38,29 @@ function isDashed({ kind, nature }: TreeLink): boolean {
   return kind === "partner" || nature !== undefined;
 }
 
-type TreePaths = Record<"solidLines" | "dashedLines" | "ancestorLines" | "cards", SkPath>;
+interface LinePaths {
+  solid: SkPath[];
+  dashed: SkPath[];
+  /** The solid lines between the focus and their ancestors. */
+  ancestral: SkPath[];
+}
 
-export function createTreePaths({ cards, links }: TreeLayout): TreePaths {
-  const ancestorKeys = new Set(cards.filter(({ role }) => role === "focus" || role === "parent").map(({ key }) => key));
-  const isAncestorLink = (link: TreeLink): boolean =>
-    ancestorKeys.has(link.targetKey) && link.sourceKeys.every((key) => ancestorKeys.has(key));
-  const solidLinks = links.filter((link) => !isDashed(link));
+function createChunkedPaths(links: readonly TreeLink[]): SkPath[] {
+  return chunk(links, LINKS_PER_PATH).map(createLinesPath);
+}
+
+export function createLinePaths({ cards, links }: TreeLayout): LinePaths {
+  const ancestorKeys = new Set(
+    cards.filter(({ role, nature }) => role === "focus" || (role === "parent" && !nature)).map(({ key }) => key),
+  );
+  const [dashedLinks, solidLinks] = partition(links, isDashed);
+  const [ancestralLinks, otherLinks] = partition(
+    solidLinks,
+    ({ sourceKeys, targetKey }) => ancestorKeys.has(targetKey) && sourceKeys.every((key) => ancestorKeys.has(key)),
+  );
   return {
-    solidLines: createLinesPath(solidLinks.filter((link) => !isAncestorLink(link))),
-    dashedLines: createLinesPath(links.filter(isDashed)),
-    ancestorLines: createLinesPath(solidLinks.filter(isAncestorLink)),
-    cards: createCardsPath(cards),
+    solid: createChunkedPaths(otherLinks),
+    dashed: createChunkedPaths(dashedLinks),
+    ancestral: createChunkedPaths(ancestralLinks),
   };
 }

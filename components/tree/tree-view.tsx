@@ -86,8 +86,8 @@ export function TreeView({
     <>
       <GestureDetector gesture={Gesture.Race(treeCamera.gesture, overviewTap)}>
         <View collapsable={false} className="absolute inset-0 overflow-hidden" {...wheelProps}>
-          <TreeCanvas layout={layout} origin={origin} camera={camera} />
-          <View className={isOverview ? "pointer-events-none flex-1" : "flex-1"}>
+          <TreeCanvas layout={layout} origin={origin} camera={camera} isOverview={isOverview} />
+          <View collapsable={false} className={isOverview ? "pointer-events-none flex-1" : "flex-1"}>
             <CardLayer
               layout={layout}
               scene={scene}
