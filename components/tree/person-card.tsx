@@ -30,15 +30,17 @@ function BranchBadge({ count, className }: { count: number; className: string })
   );
 }
 
-/** Each name has its own line, so long given names cannot push the family name out. */
-function CardName({ givenName, familyName }: PersonName): ReactElement {
+/** The family name has its own line, so long given names cannot push it out. */
+function CardName({ givenName, familyName, lineCount }: PersonName & { lineCount: number }): ReactElement {
   return givenName && familyName ? (
     <>
-      <CardText className={NAME_CLASSES}>{givenName}</CardText>
+      <CardText numberOfLines={lineCount - 1} className={NAME_CLASSES}>
+        {givenName}
+      </CardText>
       <CardText className={NAME_CLASSES}>{familyName}</CardText>
     </>
   ) : (
-    <CardText numberOfLines={2} className={NAME_CLASSES}>
+    <CardText numberOfLines={lineCount} className={NAME_CLASSES}>
       {formatPersonName({ givenName, familyName })}
     </CardText>
   );
@@ -96,7 +98,7 @@ export function PersonCard({ card, shownIds, onPress, onLongPress }: PersonCardP
           card.isRepeat && "bg-background",
         )}
       >
-        <CardName givenName={person.givenName} familyName={person.familyName} />
+        <CardName givenName={person.givenName} familyName={person.familyName} lineCount={caption ? 2 : 3} />
         {lifespan ? (
           <CardText color="muted" className="text-center text-[0.75rem] leading-[0.9375rem]">
             {lifespan}

@@ -23,7 +23,7 @@ export function SelfPrompt({ onPicked }: { onPicked: (personId: string) => void 
     return null;
   }
   return (
-    <View className="mx-4 flex-row items-center rounded-xl bg-accent-soft">
+    <View className="mx-4 mt-2 flex-row items-center rounded-xl bg-accent-soft">
       <PressTarget className="min-h-11 flex-1 flex-row items-center gap-2 pl-3" onPress={() => setIsPicking(true)}>
         <Icon name="person" size={20} color="accent" />
         <AppText variant="label" color="accent" maxFontSizeMultiplier={1.4} className="flex-1">
