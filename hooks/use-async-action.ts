@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { UserFacingError } from "@/domain/user-facing-error";
+import { createDefectReporter } from "@/services/defect-reporter";
 import { showDialog } from "@/store/dialog-store";
 import { useDevices } from "./use-app-services";
 
@@ -9,11 +10,9 @@ export function getErrorMessage(error: unknown): string {
 
 /** Returns a function that shows `error` in a dialog, and reports it when it is unexpected. */
 export function useErrorDialog(): (error: unknown) => void {
-  const { crashReporter } = useDevices();
+  const reportDefect = createDefectReporter(useDevices().crashReporter);
   return (error) => {
-    if (!(error instanceof UserFacingError)) {
-      crashReporter?.reportError(error);
-    }
+    reportDefect(error);
     void showDialog({ title: "That did not work", message: getErrorMessage(error), choices: [], cancelLabel: "OK" });
   };
 }

@@ -80,7 +80,7 @@ export function GroupEditSheet({ group, groups, onSubmit, onClose }: GroupEditSh
         initialNumToRender={3}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
-        className="-mx-4 grow-0"
+        className="-mx-4"
         contentContainerClassName="gap-2 px-4"
         keyExtractor={({ assetId }) => assetId}
         renderItem={({ item }) => <LibraryImage uri={item.uri} contentFit="contain" className="h-54 w-72 rounded-xl" />}

@@ -94,7 +94,7 @@ function MapContent({
         basemap={basemap}
         isOnline={isOnline}
         groundColor={groundColor}
-        bottomInset={bottomInset}
+        topInset={topInset}
         grid={{
           id: "grid",
           geometry: createGrid(viewport),

@@ -41,7 +41,8 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      className="-mx-4 shrink-0 grow-0"
+      className="-mx-4"
+      style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerClassName="gap-2 px-4"
     >
       {children}

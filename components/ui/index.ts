@@ -9,7 +9,7 @@ export { Icon } from "./icon";
 export { IconButton } from "./icon-button";
 export type { IconName } from "./icon-glyphs";
 export { ListRow, type ListRowProps } from "./list-row";
-export { Notice, StatusTag, type Tone } from "./notice";
+export { Notice, type Tone } from "./notice";
 export { Overlay, OverlayHost } from "./overlay";
 export { PASS_THROUGH_STYLE } from "./pass-through-style";
 export { PressTarget } from "./press-target";

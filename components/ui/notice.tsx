@@ -47,13 +47,3 @@ export function Notice({ title, message, tone = "neutral", icon, action }: Notic
     </View>
   );
 }
-
-export function StatusTag({ label, tone = "neutral" }: { label: string; tone?: Tone }): ReactElement {
-  return (
-    <View className={mergeClassNames("rounded-lg px-2.5 py-1", TONES[tone].className)}>
-      <AppText variant="footnote" color={TONES[tone].color} className="font-semibold">
-        {label}
-      </AppText>
-    </View>
-  );
-}

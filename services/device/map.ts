@@ -39,8 +39,8 @@ export interface MapViewProps {
   basemap: Basemap;
   isOnline: boolean;
   groundColor: string;
-  /** Keeps the provider's attribution above overlays. */
-  bottomInset: number;
+  /** Keeps the provider's attribution below overlays. */
+  topInset: number;
   /** Drawn only while there are no map tiles. */
   grid: MapShape;
   shapes: readonly MapShape[];

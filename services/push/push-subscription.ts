@@ -1,6 +1,6 @@
 import { okResponseSchema } from "@/domain/api/common";
 import type { PushMessage } from "@/domain/api/push";
-import { UserFacingError } from "@/domain/user-facing-error";
+import { createDefectReporter } from "@/services/defect-reporter";
 import type { ApiClient } from "@/services/api/api-client";
 import type { Devices } from "@/services/device/devices";
 import { createRetryingTask } from "@/services/sync/retrying-task";
@@ -14,11 +14,7 @@ export function subscribeToPushMessages(
   let isStopped = false;
   let unsubscribe: (() => void) | undefined;
 
-  function reportDefect(error: unknown): void {
-    if (!(error instanceof UserFacingError)) {
-      crashReporter?.reportError(error);
-    }
-  }
+  const reportDefect = createDefectReporter(crashReporter);
 
   const registration = createRetryingTask(async () => {
     await api.request("PUT", "/me/push-token", okResponseSchema, { body: { pushToken: await push.register() } });

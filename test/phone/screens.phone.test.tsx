@@ -57,9 +57,12 @@ test.each([
   ["Cemetery", `/cemetery/${cemetery.id}`, "Public cemetery"],
   ["People", "/people", "Carmen Ortega"],
   ["Person", `/person/${person.id}`, "Carmen Ortega"],
+  ["Family tree", `/tree/${person.id}`, /^Carmen/],
   ["Trips", "/trips", "Oak Hill Cemetery"],
   ["Trip", `/trip/${trip.id}`, "Ana Reyes"],
   ["Visit", `/visit/${trip.id}`, "Compass unavailable"],
+  ["Favors", "/favors", "Save account"],
+  ["Save account", "/sign-in", "Send code"],
   ["Settings", "/settings", "Save account"],
 ])("%s renders without a console error", async (_name, initialUrl, expectedText) => {
   const consoleError = jest.spyOn(console, "error");

@@ -17,7 +17,7 @@ async function renderMap(props = {}) {
       grid={grid}
       shapes={[]}
       markers={[]}
-      bottomInset={0}
+      topInset={0}
       initialCamera={initialCamera}
       {...props}
     />,

@@ -46,7 +46,7 @@ function DraggableAnnotation({ position, element, onDragStart, onDragEnd }: Drag
 }
 
 export function MapboxView({ ref, mapboxReady, isBasemapAvailable, ...props }: MapboxViewProps): ReactElement | null {
-  const { basemap, isOnline, initialCamera, bottomInset } = props;
+  const { basemap, isOnline, initialCamera, topInset } = props;
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const [isMapboxReady, setIsMapboxReady] = useState(false);
   const [loadedBasemap, setLoadedBasemap] = useState<Basemap | null>(null);
@@ -89,8 +89,8 @@ export function MapboxView({ ref, mapboxReady, isBasemapAvailable, ...props }: M
       pitchEnabled={false}
       scaleBarEnabled={false}
       requestDisallowInterceptTouchEvent
-      logoPosition={{ bottom: bottomInset + 8, left: 8 }}
-      attributionPosition={{ bottom: bottomInset + 8, left: 96 }}
+      logoPosition={{ top: topInset + 8, left: 8 }}
+      attributionPosition={{ top: topInset + 8, left: 96 }}
       onPress={(feature) => props.onPress?.(fromLngLat(feature.geometry.coordinates))}
       onCameraChanged={({ properties }) =>
         props.onCameraChange({ center: fromLngLat(properties.center), zoom: properties.zoom })
