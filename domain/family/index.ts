@@ -1,9 +1,24 @@
-export * from "./ancestry";
-export * from "./graph";
-export * from "./kinship";
-export * from "./kinship-wording";
-export * from "./link-rules";
-export * from "./new-relative";
-export * from "./relationship-chain";
-export * from "./relative-groups";
-export * from "./tree-layout";
+export { collectAncestors, isAncestorOf } from "./ancestry";
+export {
+  buildFamily,
+  createFamily,
+  type Family,
+  type FamilyMember,
+  type FamilyRelation,
+  type RelativeLink,
+  type Relatives,
+} from "./graph";
+export { createKinshipFinder, type KinshipFinder } from "./kinship";
+export { describeKinship, formatKinship, formatKinshipGroup } from "./kinship-wording";
+export { findLinkConflict, validateBirthParentCount, validateLinks } from "./link-rules";
+export {
+  getPrimaryLink,
+  type LinkOffer,
+  listLinkOffers,
+  listNewLinks,
+  type NewRelative,
+  type RelativeRole,
+} from "./new-relative";
+export { findRelationshipChain, type RelationshipChain } from "./relationship-chain";
+export { type ListedRelative, listRelativeGroups } from "./relative-groups";
+export { layoutTree } from "./tree-layout";

@@ -1,6 +1,6 @@
 export { hasOtherText, subtractPeople } from "./identity";
-export * from "./merge-inscriptions";
+export { mergeInscriptions } from "./merge-inscriptions";
 export { splitName } from "./name-words";
-export * from "./read-inscription";
+export { type InscribedPerson, type Inscription, readInscription } from "./read-inscription";
 export { orderLinesForReading } from "./reading-order";
-export * from "./recorded-people";
+export { findRecordedPerson } from "./recorded-people";

@@ -1,2 +1,2 @@
-export * from "./people-index";
-export * from "./split-words";
+export { indexPeople } from "./people-index";
+export { splitWords } from "./split-words";

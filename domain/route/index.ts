@@ -1,2 +1,2 @@
-export * from "./legs";
-export * from "./order-stops";
+export { getRouteLengthM, insertStop } from "./legs";
+export { orderStops } from "./order-stops";
