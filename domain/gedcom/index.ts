@@ -4,5 +4,6 @@ export { summarizePeople } from "./import/summarize-people";
 export { assertGedcomSize, MAX_GEDCOM_MEGABYTES, MAX_GEDCOM_PEOPLE } from "./limits";
 export { type ProgressHandler, scaleProgress } from "./progress";
 export { readGedcom } from "./read/read-gedcom";
-export type { Burial, GedcomContents, GedcomWarning, GedcomWarningKind } from "./types";
+export type { GedcomContents, GedcomWarning, GedcomWarningKind } from "./types";
+export { listGraveBurials } from "./write/grave-burials";
 export { writeGedcom } from "./write/write-gedcom";

@@ -1,15 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { createRecordStore } from "@/store/record-store";
+import { createTables } from "@/test/support/create-tables";
 import { buildCemetery, buildGrave, buildPerson, buildPhoto, getPositionAt } from "@/test/support/record-builders";
 import { createGraveDraft } from "./grave-draft";
 import { createDeleteGraveTransaction, createSaveGravesTransaction } from "./grave-transactions";
-
-function createTables(records) {
-  const store = createRecordStore();
-  store.applyBatch(records);
-  return store.getState();
-}
 
 function buildEdit(overrides = {}) {
   return { ...createGraveDraft(randomUUID()), pin: getPositionAt(0, 0), ...overrides };
