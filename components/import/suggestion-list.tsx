@@ -5,7 +5,7 @@ import { formatLifespan } from "@/domain/life-date";
 import { formatPersonName } from "@/domain/person-name";
 import type { Draft, Person } from "@/domain/records";
 import { joinDetails } from "@/domain/text";
-import { usePeopleDirectory } from "@/hooks/use-people-directory";
+import { usePeopleLookup } from "@/hooks/use-people-lookup";
 import { createId } from "@/services/create-id";
 import { OtherTextSheet } from "./other-text-sheet";
 
@@ -17,7 +17,7 @@ interface SuggestionListProps {
 
 /** Offers each person of `inscription` who is not in `people`, or the recorded person who matches. */
 export function SuggestionList({ inscription, people, onAddPerson }: SuggestionListProps): ReactElement | null {
-  const directory = usePeopleDirectory();
+  const { searchPeople, hasGrave } = usePeopleLookup();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const missingPeople = subtractPeople(inscription.people, people);
   const offersOtherText = hasOtherText(inscription, [...people, ...missingPeople]);
@@ -29,7 +29,7 @@ export function SuggestionList({ inscription, people, onAddPerson }: SuggestionL
     <Section title="Read from the headstone">
       <RowGroup>
         {missingPeople.map((inscribed) => {
-          const recorded = findRecordedPerson(inscribed, directory.search);
+          const recorded = findRecordedPerson(inscribed, searchPeople);
           return (
             <ListRow
               key={joinDetails(formatPersonName(inscribed), formatLifespan(inscribed))}
@@ -37,7 +37,7 @@ export function SuggestionList({ inscription, people, onAddPerson }: SuggestionL
               title={`Add ${formatPersonName(recorded ?? inscribed)}`}
               subtitle={joinDetails(
                 formatLifespan(recorded ?? inscribed),
-                recorded && (recorded.graveId ? "Already linked to a grave" : "Already in your people"),
+                recorded && (hasGrave(recorded) ? "Already linked to a grave" : "Already in your people"),
               )}
               hasChevron={false}
               onPress={() => onAddPerson(recorded ?? { ...inscribed, id: createId() })}

@@ -73,6 +73,16 @@ describe("editing", () => {
     expect(createTransaction([{ ...original, original }], { ...records, photos }).delete.photos).toEqual([]);
   });
 
+  test("a moved pin stays in a cemetery that was renamed while the form was open", () => {
+    const cemetery = buildCemetery({ name: "Rock Creek" });
+    const openedDraft = { ...original, cemeteryName: "Oak Hill" };
+    const { save } = createTransaction([{ ...openedDraft, pin: getPositionAt(5, 0), original: openedDraft }], {
+      cemeteries: [cemetery],
+      graves: [{ ...grave, cemeteryId: cemetery.id }],
+    });
+    expect(save).toMatchObject({ cemeteries: [], graves: [{ cemeteryId: cemetery.id }] });
+  });
+
   test("a manually moved pin loses its GPS accuracy", () => {
     const { save } = createTransaction([{ ...original, pin: getPositionAt(5, 0), original }], records);
     expect(save.graves[0].accuracyM).toBeUndefined();

@@ -12,7 +12,7 @@ export interface GraveEdit extends GraveDraft, Pick<CemeteryChoice, "suggestion"
 }
 
 interface CurrentRecords {
-  cemeteries: { list(): readonly Cemetery[] };
+  cemeteries: { get(id: string | undefined): Cemetery | undefined; list(): readonly Cemetery[] };
   graves: { get(id: string): Grave | undefined };
   people: { get(id: string): Person | undefined };
   photos: { listReferencing(graveId: string): readonly Photo[] };
@@ -51,7 +51,9 @@ export function createSaveGravesTransaction(
       Object.assign(grave, { lat: pin.lat, lng: pin.lng, accuracyM: pin.accuracyM });
     }
     if (isChanged("pin") || isChanged("cemeteryName")) {
-      const cemetery = resolveCemetery(edit, Array.from(cemeteries), newId);
+      const storedName = isChanged("cemeteryName") ? undefined : current.cemeteries.get(grave.cemeteryId)?.name;
+      const choice = { ...edit, cemeteryName: storedName ?? edit.cemeteryName };
+      const cemetery = resolveCemetery(choice, Array.from(cemeteries), newId);
       cemeteries.add(cemetery);
       grave.cemeteryId = cemetery.id;
     }

@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 import { getPositionAt } from "@/test/support/record-builders";
 import { getDistanceM } from "../geo";
+import { graveDraftSchema } from "./grave-draft";
 import { averageFixes, INITIAL_PIN_REFINEMENT, refinePin } from "./pin-refinement";
 
 /** Feeds one fix per second. Each reading is [meters east of the origin, accuracy in meters]. */
@@ -89,4 +90,9 @@ test("does not follow the user to a bench within the accuracy after settling", (
 
 test("does not settle while every fix is poor", () => {
   expect(refineReadings([...range(100).map(() => [30, 60]), [0, 4]]).offsetM).toBeLessThan(4);
+});
+
+test("a fix that is accurate to only 149 km still gives a pin that can be saved", () => {
+  const pin = averageFixes([{ ...getPositionAt(0, 0), accuracyM: 149_000, timestampMs: 0 }]);
+  expect(graveDraftSchema.shape.pin.safeParse(pin).success).toBe(true);
 });

@@ -1,4 +1,5 @@
 import { getDistanceM, interpolatePosition, type PositionFix } from "../geo";
+import { MAX_PIN_ACCURACY_M } from "../records";
 import type { Pin } from "./grave-draft";
 
 /** A pin less accurate than this gets a warning. */
@@ -29,7 +30,7 @@ export function averageFixes(fixes: readonly PositionFix[]): Required<Pin> {
     totalWeight += weight;
     mean = interpolatePosition(mean, fix, weight / totalWeight);
   }
-  return { ...mean, accuracyM: Math.min(...fixes.map((fix) => fix.accuracyM)) };
+  return { ...mean, accuracyM: Math.min(MAX_PIN_ACCURACY_M, ...fixes.map((fix) => fix.accuracyM)) };
 }
 
 /** The first steps of a walk fall within the accuracy and were averaged in. This removes them again. */

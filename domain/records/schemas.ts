@@ -3,6 +3,7 @@ import {
   MAX_CEMETERY_RADIUS_M,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
+  MAX_PIN_ACCURACY_M,
   MAX_PLACE_LENGTH,
   MAX_PLOT_NOTE_LENGTH,
   MAX_TRIP_STOPS,
@@ -43,7 +44,7 @@ export const graveSchema = syncedRecordSchema.extend({
   ...coordinatesSchema.shape,
   cemeteryId: idSchema.optional(),
   /** Absent when the pin was set manually. */
-  accuracyM: z.number().min(0).max(100_000).optional(),
+  accuracyM: z.number().min(0).max(MAX_PIN_ACCURACY_M).optional(),
   plotNote: createOptionalTextSchema(MAX_PLOT_NOTE_LENGTH),
   notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
   createdAt: timestampSchema,
