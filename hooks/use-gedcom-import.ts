@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from "react";
 import type { PersonMatch } from "@/domain/gedcom";
 import { formatCount } from "@/domain/text";
 import { UserFacingError } from "@/domain/user-facing-error";
-import { type GedcomPreview, previewImport, saveImport, type TaskOptions } from "@/services/gedcom/import-file";
+import { type GedcomPreview, previewGedcom, saveGedcom, type GedcomTaskOptions } from "@/services/gedcom/import-file";
 import { showSnackbar } from "@/store/snackbar-store";
 import { useDevices } from "./use-app-services";
 import { useErrorDialog } from "./use-async-action";
@@ -45,7 +45,10 @@ export function useGedcomImport(): GedcomImport {
   // Leaving the screen cancels the running task.
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function runTask(phase: ImportProgress["phase"], task: (options: TaskOptions) => Promise<void>): Promise<void> {
+  async function runTask(
+    phase: ImportProgress["phase"],
+    task: (options: GedcomTaskOptions) => Promise<void>,
+  ): Promise<void> {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     setProgress({ phase, fraction: 0 });
@@ -80,7 +83,7 @@ export function useGedcomImport(): GedcomImport {
     setPreview(null);
     setRefusalMessage(null);
     await runTask("reading", async (options) => {
-      const filePreview = await previewImport(file, database, options);
+      const filePreview = await previewGedcom(file, database, options);
       setAcceptedMatches(new Set(filePreview.matches.filter((match) => match.isConfident)));
       setPreview(filePreview);
     });
@@ -91,7 +94,7 @@ export function useGedcomImport(): GedcomImport {
       return;
     }
     await runTask("saving", async (options) => {
-      const focusPersonId = await saveImport({ ...preview, matches: Array.from(acceptedMatches) }, database, options);
+      const focusPersonId = await saveGedcom({ ...preview, matches: Array.from(acceptedMatches) }, database, options);
       showSnackbar(
         newPersonCount > 0 ? `Added ${formatCount(newPersonCount, "person", "people")}` : "Your tree is up to date",
       );

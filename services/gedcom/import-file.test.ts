@@ -5,7 +5,7 @@ import { mergeRelations } from "@/domain/person-merge";
 import { openLocalDatabase } from "@/services/database/local-database";
 import { buildGedcomText, FAMILY_RECORDS } from "@/test/support/gedcom-files";
 import { buildGrave, buildPerson } from "@/test/support/record-builders";
-import { previewImport, saveImport } from "./import-file";
+import { previewGedcom, saveGedcom } from "./import-file";
 
 vi.mock("expo-crypto", () => ({
   CryptoDigestAlgorithm: { SHA256: "SHA-256" },
@@ -34,13 +34,13 @@ function listSavedRecords() {
 
 function previewText(text) {
   const bytes = Buffer.from(text);
-  return previewImport({ sizeBytes: bytes.length, readBytes: async () => bytes }, database, options);
+  return previewGedcom({ sizeBytes: bytes.length, readBytes: async () => bytes }, database, options);
 }
 
 /** Accepts the confident matches, as the screen does by default. */
 async function importText(text) {
   const preview = await previewText(text);
-  return saveImport({ ...preview, matches: preview.matches.filter((match) => match.isConfident) }, database, options);
+  return saveGedcom({ ...preview, matches: preview.matches.filter((match) => match.isConfident) }, database, options);
 }
 
 beforeEach(async () => {
@@ -68,19 +68,19 @@ describe("a first import", () => {
     const preview = await previewText(FAMILY_TEXT);
     const controller = new AbortController();
     const cancellingOptions = { signal: controller.signal, onProgress: () => controller.abort() };
-    await expect(saveImport(preview, database, cancellingOptions)).rejects.toThrow("aborted");
+    await expect(saveGedcom(preview, database, cancellingOptions)).rejects.toThrow("aborted");
     expect(storage.values.size).toBe(0);
   });
 
   test("refuses an oversized file without reading it", async () => {
     const file = { sizeBytes: 2e9, readBytes: vi.fn() };
-    await expect(previewImport(file, database, options)).rejects.toThrow("more than 100 MB");
+    await expect(previewGedcom(file, database, options)).rejects.toThrow("more than 100 MB");
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
   test("names a file that cannot be opened", async () => {
     const file = { sizeBytes: 1, readBytes: () => Promise.reject(new Error("EACCES")) };
-    await expect(previewImport(file, database, options)).rejects.toThrow("could not be opened");
+    await expect(previewGedcom(file, database, options)).rejects.toThrow("could not be opened");
   });
 
   test("refuses a file without people", async () => {
@@ -102,6 +102,21 @@ describe("a repeated import", () => {
   test("the same file changes nothing, even after a person was renamed", async () => {
     await database.commit({ save: { people: [{ ...findPerson("Luis"), givenName: "Lucho" }] } });
     await expectImportToChangeNothing(FAMILY_TEXT);
+  });
+
+  test("the same file does not restore a link that was removed", async () => {
+    await database.commit({ delete: { relations: [getTables().relations.list()[0].id] } });
+    await expectImportToChangeNothing(FAMILY_TEXT);
+  });
+
+  test("the same file restores a deleted person with their links", async () => {
+    const personId = findPerson("Ana").id;
+    const relationIds = getTables()
+      .relations.listReferencing(personId)
+      .map(({ id }) => id);
+    await database.commit({ delete: { people: [personId], relations: relationIds } });
+    await importText(FAMILY_TEXT);
+    expect(getTables()).toMatchObject({ people: { size: 4 }, relations: { size: 4 } });
   });
 
   test("the same file does not restore a person who was merged into another", async () => {
@@ -156,7 +171,7 @@ describe("namesakes", () => {
     const grave = buildGrave();
     const ana = buildPerson({ birthDate: "1931", graveId: grave.id });
     await database.commit({ save: { people: [ana], graves: [grave] } });
-    await saveImport(await previewText(FAMILY_TEXT), database, options);
+    await saveGedcom(await previewText(FAMILY_TEXT), database, options);
     expect(getTables().people.size).toBe(4);
     expect(findPerson("Ana")).toMatchObject({
       id: ana.id,

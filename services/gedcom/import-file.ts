@@ -26,12 +26,12 @@ export interface GedcomPreview extends MatchResult {
   readonly contents: GedcomContents;
 }
 
-export interface TaskOptions {
+export interface GedcomTaskOptions {
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
 }
 
-function createYieldingHandler({ signal, onProgress }: TaskOptions): ProgressHandler {
+function createYieldingHandler({ signal, onProgress }: GedcomTaskOptions): ProgressHandler {
   let sliceStartMs = Date.now();
   return async (fraction) => {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
@@ -44,10 +44,10 @@ function createYieldingHandler({ signal, onProgress }: TaskOptions): ProgressHan
 }
 
 /** Reads `file` and compares it with the recorded people. Saves nothing. */
-export async function previewImport(
+export async function previewGedcom(
   file: PickedFile,
   { records }: LocalDatabase,
-  options: TaskOptions,
+  options: GedcomTaskOptions,
 ): Promise<GedcomPreview> {
   assertGedcomSize(file.sizeBytes);
   const bytes = await file.readBytes().catch((cause: unknown) => {
@@ -71,14 +71,22 @@ export async function previewImport(
 }
 
 /** Saves `preview` in one commit, merging each of its matches. Resolves to the id of the person to show in the tree. */
-export async function saveImport(
+export async function saveGedcom(
   preview: GedcomPreview,
   database: LocalDatabase,
-  options: TaskOptions,
+  options: GedcomTaskOptions,
 ): Promise<string> {
-  const family = selectFamily(database.records.getState());
+  const existing = {
+    family: selectFamily(database.records.getState()),
+    isRelationDeleted: (id: string): boolean => database.isDeleted("relations", id),
+  };
   const onPlanningProgress = scaleProgress(createYieldingHandler(options), 0, PLANNING_SHARE);
-  const { people, relations, focusPersonId } = await planImport(preview.contents, preview, family, onPlanningProgress);
+  const { people, relations, focusPersonId } = await planImport(
+    preview.contents,
+    preview,
+    existing,
+    onPlanningProgress,
+  );
   await database.commit(
     { save: { people, relations } },
     { signal: options.signal, onProgress: scaleProgress(options.onProgress, PLANNING_SHARE, 1) },

@@ -11,6 +11,11 @@ const GROUPS_BY_KIND: Record<FamilyRelation["kind"], keyof Relatives> = {
   sibling: "explicitSiblings",
 };
 
+interface ExistingRecords {
+  readonly family: Family;
+  isRelationDeleted(id: string): boolean;
+}
+
 interface ImportPlan {
   /** The new people, and the existing ones that gain a value from the file. */
   people: FamilyMember[];
@@ -26,7 +31,7 @@ interface ImportPlan {
 export async function planImport(
   contents: GedcomContents,
   accepted: MatchResult,
-  existingFamily: Family,
+  { family, isRelationDeleted }: ExistingRecords,
   onProgress?: ProgressHandler,
 ): Promise<ImportPlan> {
   const existingIds = new Map(accepted.knownIds);
@@ -34,7 +39,7 @@ export async function planImport(
   const people = contents.people.filter(({ id }) => !existingIds.has(id));
   await forEachInChunks(accepted.matches, scaleProgress(onProgress, 0, 0.5), ({ imported, existing }) => {
     // Sync may have changed the person since the match was found.
-    const survivor = existingFamily.getPerson(existing.id);
+    const survivor = family.getPerson(existing.id);
     const merged = mergePersonFields({ survivor: survivor ?? existing, duplicate: imported });
     if (JSON.stringify(merged) !== JSON.stringify(survivor)) {
       people.push(merged);
@@ -45,9 +50,11 @@ export async function planImport(
   await forEachInChunks(contents.relations, scaleProgress(onProgress, 0.5, 1), (relation) => {
     const fromId = existingIds.get(relation.fromPersonId);
     const toId = existingIds.get(relation.toPersonId);
-    const existingLinks = fromId && toId ? existingFamily.getRelatives(fromId)[GROUPS_BY_KIND[relation.kind]] : [];
+    const existingLinks = fromId && toId ? family.getRelatives(fromId)[GROUPS_BY_KIND[relation.kind]] : [];
     const isSelfLink = fromId !== undefined && fromId === toId;
-    if (!isSelfLink && !existingLinks.some((link) => link.personId === toId)) {
+    // A deleted person is imported again with their relations, so this applies only when both people remain.
+    const wasRemoved = fromId !== undefined && toId !== undefined && isRelationDeleted(relation.id);
+    if (!isSelfLink && !wasRemoved && !existingLinks.some((link) => link.personId === toId)) {
       relations.push({
         ...relation,
         fromPersonId: fromId ?? relation.fromPersonId,
