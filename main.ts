@@ -7,7 +7,7 @@ import { phoneCompass } from "@/services/device/phone/compass";
 import { startCrashlytics } from "@/services/device/phone/crashlytics";
 import { PhoneDatePicker } from "@/services/device/phone/date-picker";
 import { createPhoneGoogleSignIn } from "@/services/device/phone/google-sign-in";
-import { phoneLocation } from "@/services/device/phone/location";
+import { createPhoneLocation } from "@/services/device/phone/location";
 import { createPhoneMapDevices } from "@/services/device/phone/map-devices";
 import { createPhoneNetwork } from "@/services/device/phone/network";
 import { phonePhotoFiles } from "@/services/device/phone/photo-files";
@@ -29,7 +29,7 @@ const ioDevices = {
 mount({
   ...ioDevices,
   push: createPhonePushChannel(ioDevices),
-  location: phoneLocation,
+  location: createPhoneLocation(),
   compass: phoneCompass,
   ...createPhoneMapDevices(settings.mapboxToken),
   camera: phoneCamera,

@@ -1,5 +1,5 @@
 import type { LocationProvider } from "@/services/device/location";
-import { phoneLocation } from "@/services/device/phone/location";
+import { createPhoneLocation } from "@/services/device/phone/location";
 import { useSimulator } from "../simulator";
 
 const FIX_INTERVAL_MS = 1000;
@@ -9,7 +9,7 @@ export const simulatedLocation: LocationProvider = {
   requestPermission: async () => useSimulator.getState().locationPermission,
   async watchPosition(onFix) {
     if (useSimulator.getState().positionSource === "browser") {
-      return phoneLocation.watchPosition(onFix);
+      return createPhoneLocation().watchPosition(onFix);
     }
     function emitFix(): void {
       const { position, accuracyM, positionSource } = useSimulator.getState();

@@ -9,6 +9,6 @@ export interface Subscription {
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
-  /** Rejects when the system's location services are off. */
+  /** While the system's location services are off, it rejects or reports no fix. */
   watchPosition(onFix: (fix: PositionFix) => void): Promise<Subscription>;
 }
