@@ -21,7 +21,7 @@ interface PhotoLibraryState {
 
 export function usePhotoLibrary(): PhotoLibraryState {
   const { photoLibrary } = useDevices();
-  const permission = usePermission("photo-library", photoLibrary);
+  const permission = usePermission("photo-library", photoLibrary, "denied");
   const isGranted = permission === "all" || permission === "limited";
   const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ["library-assets", permission],

@@ -14,7 +14,7 @@ interface CameraSheetProps {
 
 export function CameraSheet({ onCapture, onClose }: CameraSheetProps): ReactElement {
   const { camera } = useDevices();
-  const isGranted = usePermission("camera", camera);
+  const isGranted = usePermission("camera", camera, false);
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<"starting" | "ready" | "failed">("starting");
 
