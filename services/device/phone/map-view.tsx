@@ -88,6 +88,8 @@ export function MapboxView({ ref, mapboxReady, isBasemapAvailable, ...props }: M
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      // Android's SurfaceView ignores rounded clipping, and has no defined order where a sheet's map overlaps another.
+      surfaceView={false}
       requestDisallowInterceptTouchEvent
       logoPosition={{ top: topInset + 8, left: 8 }}
       attributionPosition={{ top: topInset + 8, left: 96 }}
