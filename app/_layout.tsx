@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from "react";
 import { AppProviders } from "@/components/shell/app-providers";
 import { RootErrorBoundary, ScreenErrorBoundary } from "@/components/shell/error-boundaries";
 import { useAccountState } from "@/hooks/use-account";
+import { STACK_SCREEN_OPTIONS } from "@/utils/navigation";
 
 export const ErrorBoundary = RootErrorBoundary;
 export const unstable_settings = { screenErrorBoundary: ScreenErrorBoundary };
@@ -19,7 +20,7 @@ export default function RootLayout(): ReactElement {
 
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_SCREEN_OPTIONS} />
     </AppProviders>
   );
 }

@@ -6,6 +6,7 @@ import { LoadingView, OverlayHost } from "@/components/ui";
 import { OpenAccountContext, useAccountState } from "@/hooks/use-account";
 import { useAppServices } from "@/hooks/use-app-services";
 import { getErrorMessage } from "@/hooks/use-async-action";
+import { STACK_SCREEN_OPTIONS } from "@/utils/navigation";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
@@ -32,7 +33,7 @@ export default function AccountLayout(): ReactElement {
         <OpenAccountContext key={state.account.key} value={state.account}>
           <AccountTasks />
           <OverlayHost>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={STACK_SCREEN_OPTIONS} />
           </OverlayHost>
         </OpenAccountContext>
       );
