@@ -26,7 +26,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={useColorToken("muted")}
-        className="min-h-11 min-w-0 flex-1 py-2 text-[1.0625rem] text-foreground outline-none"
+        className="min-h-11 min-w-0 flex-1 py-2 text-[1.0625rem] text-foreground web:outline-none"
         {...props}
       />
       {props.value !== "" && (
