@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { AppText, Backdrop, Button, Card, Overlay, PASS_THROUGH_STYLE } from "@/components/ui";
+import { AppText, Backdrop, Button, Card, moveAccessibilityFocus, Overlay, PASS_THROUGH_STYLE } from "@/components/ui";
 import { useDialogStore } from "@/store/dialog-store";
 
 const BUTTON_VARIANTS = { default: "primary", secondary: "tinted", destructive: "destructive" } as const;
@@ -25,7 +25,7 @@ export function DialogHost(): ReactElement | null {
           onAccessibilityEscape={cancelDialog}
         >
           <ScrollView contentContainerClassName="gap-2 p-5">
-            <AppText role="heading" variant="subtitle">
+            <AppText role="heading" variant="subtitle" onLayout={moveAccessibilityFocus}>
               {title}
             </AppText>
             {message ? <AppText color="muted">{message}</AppText> : null}

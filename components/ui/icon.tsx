@@ -16,7 +16,8 @@ export function Icon({ name, size = 22, color = "foreground" }: IconProps): Reac
   const colorValue = useColorToken(color);
   const [iosGlyph, materialGlyph] = ICON_GLYPHS[name];
   return Platform.OS === "ios" ? (
-    <SymbolView aria-hidden name={iosGlyph} size={size} tintColor={colorValue} />
+    // A native view receives its props as they are, so `aria-hidden` would have no effect.
+    <SymbolView accessibilityElementsHidden name={iosGlyph} size={size} tintColor={colorValue} />
   ) : (
     <MaterialIcons aria-hidden name={materialGlyph} size={size} color={colorValue} />
   );

@@ -16,6 +16,7 @@ export { PressTarget } from "./press-target";
 export { LoadingView, ProgressBar, Spinner } from "./progress";
 export { MissingRecordScreen, Screen, ScreenFooter, ScrollScreen } from "./screen";
 export { StackHeader, TabHeader } from "./screen-header";
+export { moveAccessibilityFocus } from "./screen-reader";
 export { SearchField } from "./search-field";
 export { SegmentedControl } from "./segmented-control";
 export { Backdrop, type MenuItem, MenuSheet, Sheet } from "./sheet";

@@ -5,6 +5,7 @@ import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import type { IconName } from "./icon-glyphs";
 import { PressTarget } from "./press-target";
+import { useVoiceOverAnnouncement } from "./screen-reader";
 
 const TONES = {
   neutral: { className: "bg-fill", color: "muted", icon: "info" },
@@ -26,6 +27,7 @@ interface NoticeProps {
 /** An inline message about the current state of a screen. */
 export function Notice({ title, message, tone = "neutral", icon, action }: NoticeProps): ReactElement {
   const style = TONES[tone];
+  useVoiceOverAnnouncement(tone === "danger" ? title : undefined);
   return (
     <View
       role="status"

@@ -11,6 +11,7 @@ import { ListRow } from "./list-row";
 import { Overlay } from "./overlay";
 import { PASS_THROUGH_STYLE } from "./pass-through-style";
 import { ScreenFooter } from "./screen";
+import { moveAccessibilityFocus } from "./screen-reader";
 
 const ENTERING_ANIMATION = FadeInDown.duration(180);
 
@@ -52,6 +53,7 @@ export function Sheet({ title, onClose, children, footer, layout = "scroll" }: S
                 numberOfLines={2}
                 maxFontSizeMultiplier={1.4}
                 className="flex-1"
+                onLayout={moveAccessibilityFocus}
               >
                 {title}
               </AppText>

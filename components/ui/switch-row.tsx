@@ -23,7 +23,8 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       accessory={
         <View className="px-2">
           <Switch
-            aria-label={title}
+            // Unlike View, React Native's Switch does not convert `aria-label`.
+            accessibilityLabel={title}
             value={value}
             trackColor={trackColor}
             {...thumbColors}

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { useColorToken } from "@/hooks/use-color-token";
 import { mergeClassNames } from "@/utils/class-names";
 import { AppText } from "./app-text";
+import { useVoiceOverAnnouncement } from "./screen-reader";
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,6 +14,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useVoiceOverAnnouncement(message);
   return (
     <AppText role="alert" aria-live="polite" variant="detail" color="danger" className="px-1">
       {message}
@@ -33,7 +35,7 @@ export function TextField({ label, hint, error, className, onFocus, onBlur, ...p
         textAlignVertical={props.multiline ? "top" : "center"}
         className={mergeClassNames(
           // The size has no line height, because iOS misaligns a single-line input that has one.
-          "min-h-12 rounded-lg border border-border bg-card px-3.5 py-3 text-[1.0625rem] text-foreground outline-none",
+          "min-h-12 rounded-lg border border-border bg-card px-3.5 py-3 text-[1.0625rem] text-foreground web:outline-none",
           props.multiline && "max-h-56 min-h-24",
           isFocused && "border-accent",
           error && "border-danger",
