@@ -9,30 +9,31 @@ CREATE DOMAIN longitude AS double precision CHECK (VALUE BETWEEN -180 AND 180);
 CREATE DOMAIN life_date AS text CHECK (length(VALUE) IN (4, 7, 10));
 CREATE DOMAIN date_qualifier AS text CHECK (VALUE IN ('about', 'before', 'after'));
 
-CREATE TABLE cemeteries (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+-- A template for the tables below. LIKE copies its columns and indexes.
+CREATE TABLE synced_record (
+  owner_id uuid NOT NULL,
   id uuid NOT NULL,
   sequence bigint NOT NULL,
   json_length integer NOT NULL,
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
+  PRIMARY KEY (owner_id, id),
+  UNIQUE (owner_id, sequence)
+);
+
+CREATE TABLE cemeteries (
+  LIKE synced_record INCLUDING ALL,
   name text NOT NULL CHECK (name <> ''),
   lat latitude NOT NULL,
   lng longitude NOT NULL,
   radius_m integer NOT NULL CHECK (radius_m BETWEEN 10 AND 2000),
   is_public boolean NOT NULL,
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
 CREATE INDEX ON cemeteries (lat, lng) WHERE deleted_at IS NULL;
 
 CREATE TABLE graves (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  sequence bigint NOT NULL,
-  json_length integer NOT NULL,
-  updated_at timestamptz NOT NULL,
-  deleted_at timestamptz,
+  LIKE synced_record INCLUDING ALL,
   cemetery_id uuid,
   lat latitude NOT NULL,
   lng longitude NOT NULL,
@@ -40,17 +41,11 @@ CREATE TABLE graves (
   plot_note text,
   notes text,
   created_at timestamptz NOT NULL,
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
 
 CREATE TABLE photos (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  sequence bigint NOT NULL,
-  json_length integer NOT NULL,
-  updated_at timestamptz NOT NULL,
-  deleted_at timestamptz,
+  LIKE synced_record INCLUDING ALL,
   grave_id uuid NOT NULL,
   sort_index integer NOT NULL CHECK (sort_index >= 0),
   width integer NOT NULL CHECK (width > 0),
@@ -59,18 +54,12 @@ CREATE TABLE photos (
   lat latitude,
   lng longitude,
   source_asset_id text,
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
 CREATE INDEX ON photos (owner_id, grave_id);
 
 CREATE TABLE people (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  sequence bigint NOT NULL,
-  json_length integer NOT NULL,
-  updated_at timestamptz NOT NULL,
-  deleted_at timestamptz,
+  LIKE synced_record INCLUDING ALL,
   given_name text NOT NULL,
   family_name text NOT NULL,
   birth_name text,
@@ -86,49 +75,32 @@ CREATE TABLE people (
   burial_lng longitude,
   notes text,
   grave_id uuid,
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
 CREATE INDEX ON people (owner_id, grave_id) WHERE grave_id IS NOT NULL;
 
 CREATE TABLE relations (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  sequence bigint NOT NULL,
-  json_length integer NOT NULL,
-  updated_at timestamptz NOT NULL,
-  deleted_at timestamptz,
+  LIKE synced_record INCLUDING ALL,
   kind text NOT NULL CHECK (kind IN ('parent', 'spouse', 'sibling')),
   from_person_id uuid NOT NULL,
   to_person_id uuid NOT NULL,
   nature text CHECK (nature IN ('adoptive', 'step', 'foster')),
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
 
 CREATE TABLE trips (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  sequence bigint NOT NULL,
-  json_length integer NOT NULL,
-  updated_at timestamptz NOT NULL,
-  deleted_at timestamptz,
+  LIKE synced_record INCLUDING ALL,
   cemetery_id uuid NOT NULL,
   planned_for date NOT NULL,
   status text NOT NULL CHECK (status IN ('planned', 'active', 'done')),
   stops jsonb NOT NULL CHECK (jsonb_array_length(stops) <= 50),
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
 
 CREATE TABLE profiles (
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  sequence bigint NOT NULL,
-  json_length integer NOT NULL,
-  updated_at timestamptz NOT NULL,
-  deleted_at timestamptz,
+  LIKE synced_record INCLUDING ALL,
   self_person_id uuid,
-  PRIMARY KEY (owner_id, id),
-  UNIQUE (owner_id, sequence)
+  FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE
 );
+
+DROP TABLE synced_record;
