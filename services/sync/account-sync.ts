@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Photo } from "@/domain/records";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { ConnectionError } from "@/services/api/api-error";
+import { createDefectReporter } from "@/services/defect-reporter";
 import type { RecordTables } from "@/store/record-store";
 import { listPhotoFiles, removeDeletedPhotoFiles } from "./photo-cleanup";
 import { createPhotoDownloads, type PhotoDownloads } from "./photo-downloads";
@@ -62,6 +63,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
     error: null,
     refusalMessages: [],
   }));
+  const reportDefect = createDefectReporter(crashReporter);
   const uploads = createPhotoUploads(context);
   const downloads = createPhotoDownloads(context);
   const recordSync = createRecordSync(context, uploads.requeuePhotos);
@@ -69,12 +71,6 @@ export function startAccountSync(context: SyncContext): AccountSync {
   /** Listing the photo directory is slow on a phone, so it is skipped while no relevant record has changed. */
   let mayLackFiles = true;
   let shouldRetryFailedPhotos = true;
-
-  function reportDefect(error: unknown): void {
-    if (!(error instanceof UserFacingError)) {
-      crashReporter?.reportError(error);
-    }
-  }
 
   async function uploadFiles(): Promise<void> {
     if (shouldRetryFailedPhotos) {
