@@ -14,8 +14,7 @@ export function usePeopleTabPreload(navigation: BottomTabBarProps["navigation"])
       return undefined;
     }
     const steps = [
-      // The first lookup builds the index, whatever its key.
-      () => records.getState().relations.listReferencing(""),
+      () => records.getState().relations.buildIndex(),
       () => getPeopleDirectoryStore(records).getState().listSorted("familyName"),
       () => navigation.preload("people"),
     ];

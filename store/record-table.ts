@@ -10,6 +10,8 @@ export interface RecordTable<T> {
   list(): readonly T[];
   /** Returns the records that have a foreign key equal to `id`. */
   listReferencing(id: string): readonly T[];
+  /** Builds the foreign key index now instead of on first use. */
+  buildIndex(): void;
 }
 
 export interface WritableRecordTable<T> {
@@ -34,11 +36,15 @@ export function createRecordTable<T extends SyncedRecord>(
     }
   }
 
-  function listReferencing(id: string): readonly T[] {
+  function buildIndex(): void {
     if (!isIndexed) {
       recordsById.forEach(indexRecord);
       isIndexed = true;
     }
+  }
+
+  function listReferencing(id: string): readonly T[] {
+    buildIndex();
     return Array.from(recordsByForeignKey.get(id) ?? []);
   }
 
@@ -64,6 +70,7 @@ export function createRecordTable<T extends SyncedRecord>(
       get: (id) => (id === undefined ? undefined : recordsById.get(id)),
       list: () => (cachedList ??= Array.from(recordsById.values())),
       listReferencing: (id) => listReferencing(id),
+      buildIndex,
     };
   }
 

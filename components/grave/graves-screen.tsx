@@ -67,11 +67,13 @@ function GravesBrowser(): ReactElement {
           }
         />
       </View>
-      {isMapShown ? (
-        <GravesMap cemeteries={cemeteries} position={position} topInset={headerHeight} addButton={addButton} />
-      ) : (
-        <GravesList origin={position.fix} addButton={addButton} />
+      {/* The map stays mounted while the list is shown, so it keeps its camera and its selection. */}
+      {hasMap && (
+        <View className={isMapShown ? "absolute inset-0" : "hidden"}>
+          <GravesMap cemeteries={cemeteries} position={position} topInset={headerHeight} addButton={addButton} />
+        </View>
       )}
+      {!isMapShown && <GravesList origin={position.fix} addButton={addButton} />}
     </>
   );
 }

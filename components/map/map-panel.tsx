@@ -1,5 +1,5 @@
 import { throttle } from "es-toolkit";
-import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { type ReactElement, type Ref, startTransition, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { type LayoutRectangle, View } from "react-native";
 import { AppText, Icon } from "@/components/ui";
 import type { Coordinates, PositionFix } from "@/domain/geo";
@@ -121,8 +121,11 @@ export function MapPanel({ className, ...props }: MapContentProps & { className:
   return (
     <View
       className={mergeClassNames("overflow-hidden bg-map-ground", className)}
-      // A hidden screen reports an empty layout, which must not replace the last real one.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setLayout(nativeEvent.layout)}
+      // A hidden screen reports an empty layout, which must not replace the last real one. Creating the
+      // map is slow, so the transition lets the rest of the screen appear first.
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 0 && startTransition(() => setLayout(nativeEvent.layout))
+      }
     >
       {MapView && layout && <MapContent MapView={MapView} layout={layout} {...props} />}
       {!MapView && (

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText, Icon, type IconName, PressTarget } from "@/components/ui";
+import { usePeopleTabPreload } from "@/hooks/use-people-tab-preload";
 import { TAB_BAR_HEIGHT, useTabBarBottom } from "@/hooks/use-tab-bar-inset";
 import { mergeClassNames } from "@/utils/class-names";
 
@@ -15,6 +16,7 @@ const TABS: readonly { routeName: string; label: string; icon: IconName }[] = [
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const bottom = useTabBarBottom();
+  usePeopleTabPreload(navigation);
   return (
     <View
       role="tablist"
