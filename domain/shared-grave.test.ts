@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { buildCemetery, buildGrave, buildPerson } from "@/test/support/record-builders";
 import { UNNAMED_CEMETERY } from "./grave";
-import { createSharedGrave, formatFullLifespan } from "./shared-grave";
+import { formatFullLifespan } from "./life-date";
+import { createSharedGrave } from "./shared-grave";
 
 const CURRENT_YEAR = 2027;
 

@@ -1,14 +1,7 @@
-import { pick, sortBy } from "es-toolkit";
+import { pick } from "es-toolkit";
 import type { SharedGrave } from "./api/share";
-import { UNNAMED_CEMETERY } from "./grave";
-import {
-  formatLifeDate,
-  getBirthDate,
-  getDeathDate,
-  getYear,
-  isCertainlyBefore,
-  type LifeDateFields,
-} from "./life-date";
+import { sortGravePeople, UNNAMED_CEMETERY } from "./grave";
+import { getBirthDate, getDeathDate, getYear, isCertainlyBefore } from "./life-date";
 import type { Cemetery, Grave, Person, Photo } from "./records";
 
 const MAX_AGE_YEARS = 120;
@@ -42,17 +35,7 @@ export function createSharedGrave({ grave, cemetery, people, photos }: GraveReco
   return {
     position: pick(grave, ["lat", "lng"]),
     cemeteryName: cemetery?.name === UNNAMED_CEMETERY ? undefined : cemetery?.name,
-    people: sortBy(people, ["familyName", "givenName", "id"]).map((person) => createSharedPerson(person, currentYear)),
+    people: sortGravePeople(people).map((person) => createSharedPerson(person, currentYear)),
     photos: photos.map((photo) => pick(photo, ["id", "width", "height"])),
   };
-}
-
-/** Returns "14 March 1931 – 2004", "Born 1850", "Died about 1900" or an empty string. */
-export function formatFullLifespan(person: LifeDateFields): string {
-  const birth = getBirthDate(person);
-  const death = getDeathDate(person);
-  if (birth) {
-    return death ? `${formatLifeDate(birth)} – ${formatLifeDate(death)}` : `Born ${formatLifeDate(birth)}`;
-  }
-  return death ? `Died ${formatLifeDate(death)}` : "";
 }

@@ -1,6 +1,7 @@
 import { Mutex } from "es-toolkit";
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "@/domain/geo";
+import { getLongitudeSpan, METERS_PER_DEGREE } from "@/domain/geo";
 import type { Cemetery } from "@/domain/records";
+import { runExclusively } from "@/utils/mutex";
 import type { OfflineMaps, OfflinePackRegion } from "./device/offline-maps";
 
 /** Covers the approach, and the graves of a cemetery that is larger than its recorded radius. */
@@ -13,7 +14,7 @@ const tileStoreMutex = new Mutex();
 /** The bounds snap outward to a grid and form the name, so a small edit to a cemetery keeps its pack. */
 export function getPackRegion({ lat, lng, radiusM }: Pick<Cemetery, "lat" | "lng" | "radiusM">): OfflinePackRegion {
   const latSpan = (radiusM + REGION_MARGIN_M) / METERS_PER_DEGREE;
-  const lngSpan = latSpan / Math.cos(lat * RADIANS_PER_DEGREE);
+  const lngSpan = getLongitudeSpan(radiusM + REGION_MARGIN_M, lat);
   const snapDown = (degrees: number): number => Math.floor(degrees * GRID_CELLS_PER_DEGREE) / GRID_CELLS_PER_DEGREE;
   const snapUp = (degrees: number): number => Math.ceil(degrees * GRID_CELLS_PER_DEGREE) / GRID_CELLS_PER_DEGREE;
   const southWest = { lat: Math.max(snapDown(lat - latSpan), -90), lng: Math.max(snapDown(lng - lngSpan), -180) };
@@ -32,8 +33,7 @@ export async function syncOfflinePacks(
   regions: readonly OfflinePackRegion[],
   { signal, onPackComplete }: PackSyncOptions,
 ): Promise<void> {
-  await tileStoreMutex.acquire();
-  try {
+  await runExclusively(tileStoreMutex, async () => {
     const packs = await offlineMaps.listPacks();
     const errors: unknown[] = [];
     for (const region of regions) {
@@ -50,7 +50,5 @@ export async function syncOfflinePacks(
         await offlineMaps.deletePack(name);
       }
     }
-  } finally {
-    tileStoreMutex.release();
-  }
+  });
 }

@@ -45,3 +45,8 @@ export async function requestConfirmation({
   const style = isDestructive ? "destructive" : "default";
   return (await showDialog({ ...options, choices: [{ label: confirmLabel, value: true, style }] })) ?? false;
 }
+
+/** Shows a message that the user can only dismiss. */
+export function showAlert(title: string, message: string): void {
+  void showDialog({ title, message, choices: [], cancelLabel: "OK" });
+}

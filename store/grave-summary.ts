@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { sortGravePeople, sortGravePhotos } from "@/domain/grave";
 import { formatGraveTitle } from "@/domain/person-name";
 import type { Cemetery, Grave, Person, Photo } from "@/domain/records";
 import type { RecordTables } from "./record-store";
@@ -17,12 +17,12 @@ export function summarizeGrave(
   tables: Pick<RecordTables, "cemeteries" | "people" | "photos">,
   grave: Grave,
 ): GraveSummary {
-  const people = sortBy(tables.people.listReferencing(grave.id), ["familyName", "givenName", "id"]);
+  const people = sortGravePeople(tables.people.listReferencing(grave.id));
   return {
     grave,
     title: formatGraveTitle(people),
     cemetery: tables.cemeteries.get(grave.cemeteryId),
     people,
-    photos: sortBy(tables.photos.listReferencing(grave.id), ["sortIndex", "id"]),
+    photos: sortGravePhotos(tables.photos.listReferencing(grave.id)),
   };
 }

@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
-import { z } from "zod";
 import { PinEditor } from "@/components/grave/pin-editor";
 import { Button, Card, FormTextField, MissingRecordScreen, ScrollScreen, Section, SwitchRow } from "@/components/ui";
+import { cemeteryFormSchema, radiusTextSchema } from "@/domain/grave";
 import { getZoomForRadius } from "@/domain/map/viewport";
-import { type Cemetery, cemeterySchema, coordinatesSchema } from "@/domain/records";
+import type { Cemetery } from "@/domain/records";
 import { useCemeteryShape } from "@/hooks/use-cemetery-shape";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useDatabase, useTable } from "@/hooks/use-records";
@@ -13,21 +13,11 @@ import { navigateBack } from "@/utils/navigation";
 
 const INITIAL_RADIUS_POINTS = 90;
 
-/** Accepts a unit and digit grouping, as in "1,200 m". */
-const radiusTextSchema = z
-  .string()
-  .transform((text) => Number(text.replace(/\s|m\s*$|[.,](?=\d{3}\D*$)/gi, "")))
-  .pipe(cemeterySchema.shape.radiusM);
-
-const formSchema = cemeterySchema
-  .pick({ name: true, isPublic: true })
-  .extend({ center: coordinatesSchema, radiusM: radiusTextSchema });
-
 function CemeteryForm({ cemetery }: { cemetery: Cemetery }): ReactElement {
   const { id, name, lat, lng } = cemetery;
   const database = useDatabase();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(cemeteryFormSchema),
     defaultValues: { name, isPublic: cemetery.isPublic, center: { lat, lng }, radiusM: String(cemetery.radiusM) },
   });
   const [center, radiusText, isPublic] = useWatch({ control, name: ["center", "radiusM", "isPublic"] });

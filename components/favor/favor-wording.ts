@@ -2,8 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { Tone } from "@/components/ui";
 import type { Favor, FavorType } from "@/domain/api/favors";
 import { type FavorStatus, PROOF_TIMEOUT_HOURS } from "@/domain/favor";
-import { formatLifeDate } from "@/domain/life-date";
-import { getLocalDate } from "@/domain/trip";
+import { formatLocalDate } from "@/domain/trip";
 
 export const TYPE_LABELS: Record<FavorType, string> = {
   candle: "Light a candle",
@@ -23,7 +22,7 @@ export const STATUS_TAGS: Record<FavorStatus, { label: string; tone: Tone }> = {
 
 /** Returns "1 November 2026 at 14:30" in the device's time zone. */
 export function formatDateTime(timestamp: string): string {
-  return `${formatLifeDate({ date: getLocalDate(timestamp) })} at ${lightFormat(timestamp, "HH:mm")}`;
+  return `${formatLocalDate(timestamp)} at ${lightFormat(timestamp, "HH:mm")}`;
 }
 
 export function getFavorTitle({ grave }: Favor): string {

@@ -2,8 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ListRow, RowGroup } from "@/components/ui";
 import { formatCoordinates, formatDistance } from "@/domain/geo";
-import { formatLifeDate } from "@/domain/life-date";
-import { getLocalDate } from "@/domain/trip";
+import { formatLocalDate } from "@/domain/trip";
 import { useLastVisitedAt } from "@/hooks/use-trips";
 import type { GraveSummary } from "@/store/grave-summary";
 
@@ -26,9 +25,7 @@ export function GraveLocationCard({ summary: { grave, cemetery } }: { summary: G
           onPress={() => router.push(`/cemetery/${cemetery.id}`)}
         />
       )}
-      {lastVisitedAt ? (
-        <ListRow icon="walk" title="Last visited" subtitle={formatLifeDate({ date: getLocalDate(lastVisitedAt) })} />
-      ) : null}
+      {lastVisitedAt ? <ListRow icon="walk" title="Last visited" subtitle={formatLocalDate(lastVisitedAt)} /> : null}
     </RowGroup>
   );
 }

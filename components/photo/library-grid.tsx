@@ -1,8 +1,8 @@
-import { format } from "date-fns/format";
 import { chunk, differenceBy, groupBy, unionBy } from "es-toolkit";
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { AppText, Button, LoadingView, Notice, StatusView, VirtualList } from "@/components/ui";
+import { formatLocalDate } from "@/domain/trip";
 import { useDevices } from "@/hooks/use-app-services";
 import { usePhotoLibrary } from "@/hooks/use-photo-library";
 import type { LibraryAsset } from "@/services/device/photo-library";
@@ -35,7 +35,7 @@ interface DayHeadingProps {
 }
 
 function DayHeading({ takenAtMs, isSelected, onToggle }: DayHeadingProps): ReactElement {
-  const title = takenAtMs === null ? "No date" : format(takenAtMs, "d MMMM yyyy");
+  const title = takenAtMs === null ? "No date" : formatLocalDate(takenAtMs);
   const actionLabel = isSelected ? "Clear" : "Select all";
   return (
     <View className="flex-row items-center pl-1">

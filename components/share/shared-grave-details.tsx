@@ -6,8 +6,8 @@ import { PhotoGallery } from "@/components/photo/photo-gallery";
 import { AppText, Avatar, Card, ListRow, RowGroup, Section } from "@/components/ui";
 import { getSharedPhotoPath, type SharedGrave } from "@/domain/api/share";
 import { formatCoordinates } from "@/domain/geo";
+import { formatFullLifespan } from "@/domain/life-date";
 import { formatGraveTitle, formatPersonName, getInitials } from "@/domain/person-name";
-import { formatFullLifespan } from "@/domain/shared-grave";
 import { useDevices } from "@/hooks/use-app-services";
 
 const MAP_ZOOM = 17;

@@ -8,7 +8,7 @@ import { formatInteger } from "@/domain/text";
 import { STOP_LIMIT_MESSAGE } from "@/domain/trip";
 import { useGraveSearch } from "@/hooks/use-grave-search";
 import { useGraveSummarizer } from "@/hooks/use-grave-summary";
-import { showDialog } from "@/store/dialog-store";
+import { showAlert } from "@/store/dialog-store";
 
 interface GraveChecklistProps {
   graves: readonly Grave[];
@@ -30,7 +30,7 @@ export function GraveChecklist({ graves, selectedIds, maxCount, onChange, header
 
   function changeSelection(ids: string[]): void {
     if (ids.length > maxCount && ids.length > selectedIds.length) {
-      void showDialog({ title: "Too many stops", message: STOP_LIMIT_MESSAGE, choices: [], cancelLabel: "OK" });
+      showAlert("Too many stops", STOP_LIMIT_MESSAGE);
     } else {
       onChange(ids);
     }

@@ -43,11 +43,16 @@ export function getBearingDegrees(from: Coordinates, to: Coordinates): number {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** Returns the degrees of longitude that `distanceM` covers at the latitude `lat`. */
+export function getLongitudeSpan(distanceM: number, lat: number): number {
+  return distanceM / (METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));
+}
+
 /** Planar approximation, accurate over a few kilometers. */
 export function offsetPosition(origin: Coordinates, eastM: number, northM: number): Coordinates {
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE,
-    lng: wrapDegrees(origin.lng + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE))),
+    lng: wrapDegrees(origin.lng + getLongitudeSpan(eastM, origin.lat)),
   };
 }
 

@@ -14,12 +14,21 @@ function formatYear({ date, qualifier }: LifeDate): string {
   return `${qualifier ? YEAR_PREFIXES[qualifier] : ""}${getYear(date)}`;
 }
 
-/** Returns "1931–2004", "Born 1958", "Died c. 1900" or an empty string. */
-export function formatLifespan(person: LifeDateFields): string {
+function formatDateRange(person: LifeDateFields, formatDate: (date: LifeDate) => string, separator: string): string {
   const birth = getBirthDate(person);
   const death = getDeathDate(person);
   if (birth) {
-    return death ? `${formatYear(birth)}–${formatYear(death)}` : `Born ${formatYear(birth)}`;
+    return death ? formatDate(birth) + separator + formatDate(death) : `Born ${formatDate(birth)}`;
   }
-  return death ? `Died ${formatYear(death)}` : "";
+  return death ? `Died ${formatDate(death)}` : "";
+}
+
+/** Returns "1931–2004", "Born 1958", "Died c. 1900" or an empty string. */
+export function formatLifespan(person: LifeDateFields): string {
+  return formatDateRange(person, formatYear, "–");
+}
+
+/** Returns "14 March 1931 – 2004", "Born 1850", "Died about 1900" or an empty string. */
+export function formatFullLifespan(person: LifeDateFields): string {
+  return formatDateRange(person, formatLifeDate, " – ");
 }

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import type { MultiLineString, MultiPolygon, Position } from "geojson";
-import { type Coordinates, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo";
+import { type Coordinates, getLongitudeSpan, METERS_PER_DEGREE } from "../geo";
 import { getBoundingBox, getScaleDistanceM, type Viewport } from "./viewport";
 
 const CIRCLE_SEGMENT_COUNT = 64;
@@ -13,10 +13,6 @@ export function toLngLat({ lat, lng }: Coordinates): [number, number] {
 
 export function fromLngLat([lng, lat]: Position): Coordinates {
   return { lat, lng };
-}
-
-function getLongitudeSpan(distanceM: number, lat: number): number {
-  return distanceM / (METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));
 }
 
 export function createCircles(circles: readonly (Coordinates & { radiusM: number })[]): MultiPolygon {

@@ -7,6 +7,11 @@ export function getLocalDate(instant: string | number): string {
   return lightFormat(new Date(instant), "yyyy-MM-dd");
 }
 
+/** Returns "1 November 2026" in the device's time zone. */
+export function formatLocalDate(instant: string | number): string {
+  return formatLifeDate({ date: getLocalDate(instant) });
+}
+
 /** Oldest first. */
 export function listVisitTimes(stops: readonly TripStop[]): string[] {
   return stops.flatMap((stop) => stop.visitedAt ?? []).sort();

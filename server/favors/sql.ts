@@ -1,5 +1,5 @@
 import { getNextTimer } from "@/domain/favor";
-import { type Coordinates, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "@/domain/geo";
+import { type Coordinates, getLongitudeSpan, METERS_PER_DEGREE } from "@/domain/geo";
 import { type Database, selectTimestamp } from "../postgres/connection";
 import type { FavorDetails, FavorRepository, StoredFavor } from "./repository";
 
@@ -60,8 +60,8 @@ function selectIsInRange(tableName: string): string {
 }
 
 /** Returns every longitude when the range crosses the antimeridian. */
-function getLongitudeBounds({ lat, lng }: Coordinates, rangeDegrees: number): [min: number, max: number] {
-  const delta = rangeDegrees / Math.cos(lat * RADIANS_PER_DEGREE);
+function getLongitudeBounds({ lat, lng }: Coordinates, rangeM: number): [min: number, max: number] {
+  const delta = getLongitudeSpan(rangeM, lat);
   return Math.abs(lng) + delta > 180 ? [-180, 180] : [lng - delta, lng + delta];
 }
 
@@ -135,7 +135,7 @@ export function createFavorRepository(database: Database): FavorRepository {
     },
     async listNearbyIds({ position, rangeM, now, userId, limit }) {
       const rangeDegrees = rangeM / METERS_PER_DEGREE;
-      const longitudeBounds = getLongitudeBounds(position, rangeDegrees);
+      const longitudeBounds = getLongitudeBounds(position, rangeM);
       const values = [position.lat, position.lng, rangeDegrees, now, userId, limit, ...longitudeBounds];
       const { rows } = await database.query<{ id: string }>(SELECT_NEARBY_IDS, values);
       return rows.map(({ id }) => id);

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { OpenAccount } from "@/services/accounts/account-manager";
 import type { PhotoFiles } from "@/services/device/photo-files";
 import { removePhotoFiles } from "@/services/photos/store-photo";
+import { runExclusively } from "@/utils/mutex";
 
 const DRAFTS_DOCUMENT = "proof-drafts";
 
@@ -36,17 +37,14 @@ export interface ProofDrafts {
 export function createProofDrafts(account: OpenAccount, photoFiles: PhotoFiles): ProofDrafts {
   /** Also removes the files of the photos that no draft holds any more. */
   async function updateDrafts(transform: (drafts: ProofDraft[]) => ProofDraft[]): Promise<void> {
-    await documentMutex.acquire();
-    try {
+    await runExclusively(documentMutex, async () => {
       const drafts = await readDrafts(account);
       const nextDrafts = transform(drafts);
       if (!isEqual(drafts, nextDrafts)) {
         await account.database.documents.write(DRAFTS_DOCUMENT, nextDrafts);
         await removePhotoFiles(photoFiles, account.key, difference(listPhotoIds(drafts), listPhotoIds(nextDrafts)));
       }
-    } finally {
-      documentMutex.release();
-    }
+    });
   }
 
   return {

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { getSharedPhotoPath, type SharedGrave } from "@/domain/api/share";
-import { formatLifespan } from "@/domain/life-date";
+import { formatFullLifespan, formatLifespan } from "@/domain/life-date";
 import { formatGraveTitle, formatPersonName } from "@/domain/person-name";
-import { formatFullLifespan } from "@/domain/shared-grave";
 import { joinDetails } from "@/domain/text";
 import type { AppSettings } from "../../settings";
 import { InstallPrompt } from "./install-prompt";
