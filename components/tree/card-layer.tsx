@@ -1,51 +1,15 @@
-import { type ReactElement, type ReactNode, useState } from "react";
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import type { ReactElement, ReactNode } from "react";
+import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 import type { RelativeRole } from "@/domain/family";
 import type { Point, Rectangle, TreeCard, TreeLayout } from "@/domain/family/tree-layout";
-import { getCenter, type Scene, toTreePoint, TRANSITION_DURATION_MS } from "./camera";
-import { listNearestCards } from "./nearest-cards";
+import { type Scene, TRANSITION_DURATION_MS } from "./camera";
 import { CARD_PADDING, PersonCard } from "./person-card";
 import { SlotCard } from "./slot-card";
+import { useMountedCards } from "./use-mounted-cards";
 import type { TreeCamera } from "./use-tree-camera";
 
-/** Each count fills the screen with cards: the first down to `NEAR_SCALE`, the second while names can be read. */
-const MOUNTED_CARD_COUNTS = { near: 32, far: 80 };
-const NEAR_SCALE = 0.75;
-/** The pan distance, in screen points, after which the mounted cards are chosen again. */
-const REMOUNT_DISTANCE = 120;
 const NO_PADDING: Point = { x: 0, y: 0 };
 const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
-
-/** Returns the cards around the middle of the frame. It causes no render in a tree that is always mounted whole. */
-function useMountedCards(
-  cards: readonly TreeCard[],
-  { targetCamera }: TreeCamera,
-  { focus, frame }: Scene,
-): TreeCard[] {
-  const [view, setView] = useState({ ...focus, count: MOUNTED_CARD_COUNTS.near });
-  const reportedView = useSharedValue(view);
-  const isEnabled = cards.length > MOUNTED_CARD_COUNTS.near;
-  useAnimatedReaction(
-    () => targetCamera.get(),
-    (camera) => {
-      const { x, y } = toTreePoint(camera, getCenter(frame));
-      const count = camera.scale < NEAR_SCALE ? MOUNTED_CARD_COUNTS.far : MOUNTED_CARD_COUNTS.near;
-      const previous = reportedView.get();
-      const hasMoved = Math.hypot(x - previous.x, y - previous.y) * camera.scale > REMOUNT_DISTANCE;
-      if (isEnabled && (hasMoved || count !== previous.count)) {
-        reportedView.set({ x, y, count });
-        scheduleOnRN(setView, { x, y, count });
-      }
-    },
-  );
-  return listNearestCards(cards, { x: view.x - focus.x, y: view.y - focus.y }, view.count);
-}
 
 interface PositionedProps {
   rectangle: Rectangle;
