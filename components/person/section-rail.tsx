@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { AppText } from "@/components/ui";
 import type { ListSection } from "@/domain/person-list";
@@ -21,16 +21,23 @@ interface SectionRailProps {
 export function SectionRail({ sections, bottomInset, onJump }: SectionRailProps): ReactElement {
   const [availableHeight, setAvailableHeight] = useState(0);
   const [activeSection, setActiveSection] = useState<ListSection | null>(null);
+  const railPageYRef = useRef(0);
   const labelStep = Math.ceil((sections.length * LABEL_HEIGHT) / Math.max(availableHeight, LABEL_HEIGHT));
   const labeledSections = sections.filter((_section, index) => index % labelStep === 0);
 
   function handleTouch({ nativeEvent }: GestureResponderEvent): void {
-    const index = Math.floor((nativeEvent.locationY / LABEL_HEIGHT) * labelStep);
+    const index = Math.floor(((nativeEvent.pageY - railPageYRef.current) / LABEL_HEIGHT) * labelStep);
     const section = sections[clamp(index, 0, sections.length - 1)];
     if (section !== activeSection) {
       setActiveSection(section);
       onJump(section);
     }
+  }
+
+  // During a move, Android reports `locationY` relative to whichever view is under the finger, so only the first is used.
+  function handleTouchStart(event: GestureResponderEvent): void {
+    railPageYRef.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    handleTouch(event);
   }
 
   // Screen readers use the section headings instead, which open the same choices as buttons.
@@ -46,7 +53,7 @@ export function SectionRail({ sections, bottomInset, onJump }: SectionRailProps)
         className="min-w-7 px-1 select-none"
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={handleTouch}
+        onResponderGrant={handleTouchStart}
         onResponderMove={handleTouch}
         onResponderRelease={() => setActiveSection(null)}
         onResponderTerminate={() => setActiveSection(null)}
