@@ -30,6 +30,11 @@ test("a response whose body stalls times out", async () => {
   await expect(sendRequest(fetch, { timeoutMs: 1 })).rejects.toMatchObject({ reason: "timeout" });
 });
 
+test("a body that the timeout truncates is reported as a timeout", async () => {
+  const fetch = async (_url, { signal }) => ({ status: 200, text: () => once(signal, "abort").then(() => '{"ok') });
+  await expect(sendRequest(fetch, { timeoutMs: 1 })).rejects.toMatchObject({ reason: "timeout" });
+});
+
 test.each([
   [200, { reason: "intercepted" }],
   [413, { code: "too_large" }],

@@ -62,7 +62,8 @@ export function createApiClient(
     try {
       return await operation(controller.signal);
     } catch (cause) {
-      if (cause instanceof UserFacingError) {
+      // On Android, an aborted response resolves with a truncated body, which parses like a captive portal's page.
+      if (cause instanceof UserFacingError && !hasTimedOut) {
         throw cause;
       }
       const onlineReason = hasTimedOut ? "timeout" : "unreachable";
