@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { showDialog } from "@/store/dialog-store";
+import { showAlert } from "@/store/dialog-store";
+import { hideSnackbar } from "@/store/snackbar-store";
 import { type AccountManager, createAccountManager } from "./accounts/account-manager";
 import { REPAIR_NOTICE } from "./accounts/repair-notice";
 import { type ApiClient, createApiClient } from "./api/api-client";
@@ -29,14 +30,15 @@ export function startAppServices(devices: Devices): AppServices {
   const queryClient = new QueryClient();
   accounts.state.subscribe((state, previousState) => {
     if (previousState.status === "open") {
-      // One account's cached responses must never be shown to the next.
+      // One account's cached responses and messages must never be shown to the next.
       queryClient.clear();
+      hideSnackbar();
     }
     if (state.status === "signedOut") {
       devices.push.unregister().catch((error: unknown) => devices.crashReporter?.reportError(error));
     }
     if (state.status === "open" && state.account.database.wasRepaired) {
-      void showDialog({ ...REPAIR_NOTICE, choices: [], cancelLabel: "OK" });
+      showAlert(REPAIR_NOTICE.title, REPAIR_NOTICE.message);
     }
   });
   startSyncTriggers(accounts);

@@ -16,7 +16,7 @@ export interface OpenAccount {
   /** Sends requests as this account. A guest is registered on its first request. */
   readonly api: ApiClient;
   readonly sync: AccountSync;
-  /** Aborts the account's requests and waits for its background work to stop. */
+  /** Aborts the account's requests, waits for its background work to stop, and closes its database. */
   close(): Promise<void>;
 }
 
@@ -49,9 +49,10 @@ export async function openAccount(dependencies: AccountDependencies, key: string
     session,
     api,
     sync,
-    close() {
+    async close() {
       closeController.abort();
-      return sync.stop();
+      await sync.stop();
+      await database.close();
     },
   };
 }

@@ -12,10 +12,12 @@ import {
   type Transaction,
   type UploadState,
 } from "@/domain/records";
+import { UserFacingError } from "@/domain/user-facing-error";
 import type { KeyValueStorage } from "@/services/device/key-value-storage";
 import { createRecordStore, type RecordStore } from "@/store/record-store";
 import { throwIfAborted } from "@/utils/abort";
 import { yieldToEventLoop } from "@/utils/event-loop";
+import { runExclusively } from "@/utils/mutex";
 import type { BucketEntry } from "./bucket-format";
 import { type EntriesByTable, openBucketStorage } from "./bucket-storage";
 import { createDocumentStore, type DocumentStore } from "./document-store";
@@ -60,6 +62,8 @@ export interface LocalDatabase {
   applyServerVersions(batch: RecordBatch): Promise<void>;
   getSyncState(): SyncState;
   setSyncState(syncState: SyncState): Promise<void>;
+  /** Waits for the queued writes of records, and rejects later ones. */
+  close(): Promise<void>;
 }
 
 interface LocalDatabaseOptions {
@@ -83,6 +87,7 @@ export async function openLocalDatabase({
   const writeMutex = new Mutex();
   let syncState = (await documents.read(SYNC_STATE_DOCUMENT, syncStateSchema)) ?? { cursor: 0, clockOffsetMs: 0 };
   let wasRepaired = false;
+  let isClosed = false;
 
   const buckets = await openBucketStorage(storage, keyPrefix, async () => {
     wasRepaired = true;
@@ -108,14 +113,15 @@ export async function openLocalDatabase({
   }
 
   async function writeExclusively(getEntries: () => EntriesByTable | Promise<EntriesByTable>): Promise<void> {
-    await writeMutex.acquire();
-    try {
+    await runExclusively(writeMutex, async () => {
+      // A write stores whole buckets, so after a sign-out it would put removed records back on the device.
+      if (isClosed) {
+        throw new UserFacingError("This account is no longer open on this phone.");
+      }
       const entriesByTable = await getEntries();
       await buckets.writeEntries(entriesByTable).catch(throwStorageError);
       publishEntries(entriesByTable);
-    } finally {
-      writeMutex.release();
-    }
+    });
   }
 
   function keepUploadState(tableName: TableName, record: SyncedRecord): SyncedRecord | Photo {
@@ -207,5 +213,9 @@ export async function openLocalDatabase({
       writeExclusively(() => mapTables((name) => createServerEntries(name, batch[name] ?? []))),
     getSyncState: () => syncState,
     setSyncState,
+    close: () =>
+      runExclusively(writeMutex, async () => {
+        isClosed = true;
+      }),
   };
 }

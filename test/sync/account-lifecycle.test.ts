@@ -96,6 +96,17 @@ test("signing out of a fully synced account leaves nothing on the device", async
   expect([listAccountValues(device), device.files.size, device.keychain.size]).toEqual([[], 0, 0]);
 });
 
+test("a write that arrives after signing out gives the next guest none of the records", async () => {
+  const device = await openSignedInDevice(server, await createSavedUser(server.url));
+  const { database } = device.account;
+  const { grave } = await device.addGrave();
+  await device.syncNow();
+  await device.accounts.signOut(device.account);
+  await Promise.allSettled([database.commit({ save: { graves: [grave] } })]);
+  await device.accounts.continueAsGuest();
+  expect(device.listRecords("graves")).toEqual([]);
+});
+
 test.each([
   ["offline", { isOnline: false }],
   ["with a photo waiting", { interceptRequest: failRoutes("PUT /photos") }],
