@@ -4,22 +4,20 @@ import type { Grave } from "@/domain/records";
 import { recordDirectVisit } from "@/domain/trip";
 import { useArrival } from "@/hooks/use-arrival";
 import { useDatabase, useTable } from "@/hooks/use-records";
+import { useUndoableCommit } from "@/hooks/use-undoable-commit";
 import { createId } from "@/services/create-id";
-import { showSnackbar } from "@/store/snackbar-store";
 import { navigateBack } from "@/utils/navigation";
 import { GuidanceView } from "./guidance-view";
 import { TargetCard } from "./target-card";
 
 function GraveGuidance({ grave }: { grave: Grave }): ReactElement {
   const database = useDatabase();
+  const commitWithUndo = useUndoableCommit();
 
   async function saveVisit(visitedAt: string): Promise<void> {
     const { trips, graves } = database.records.getState();
     const trip = recordDirectVisit(trips.list(), { grave, visitedAt, newTripId: createId() }, graves.get);
-    const previousTrip = trips.get(trip.id);
-    const undoTransaction = previousTrip ? { save: { trips: [previousTrip] } } : { delete: { trips: [trip.id] } };
-    await database.commit({ save: { trips: [trip] } });
-    showSnackbar("Visit recorded", { label: "Undo", onPress: () => database.commit(undoTransaction) });
+    await commitWithUndo({ save: { trips: [trip] } }, "Visit recorded");
     navigateBack();
   }
 
