@@ -55,6 +55,7 @@ test("removes a cleared date with its qualifier", () => {
 
 test.each([
   ["Oak Hill Cemetery", 38.9],
+  ["Rock Creek", undefined],
   ["", undefined],
 ])("with the burial place changed to %j, has the latitude %s", (burialPlace, expectedLatitude) => {
   const person = buildPerson({ burialPlace: "Oak Hill", burialLat: 38.9, burialLng: -77 });

@@ -10,6 +10,7 @@ import {
   type LifeDateFields,
   parseLifeDate,
 } from "./life-date";
+import { canBeSamePlace } from "./person-places";
 import { type Draft, type Person, personSchema } from "./records";
 
 export type PersonFields = Omit<Draft<Person>, "id" | "graveId" | "burialLat" | "burialLng">;
@@ -97,5 +98,7 @@ export function getPersonFormValues(person: Partial<Draft<Person>>): PersonFormV
 export function applyPersonEdit(current: Draft<Person>, initial: Draft<Person>, fields: PersonFields): Draft<Person> {
   const changes = pickBy(fields, (value, key) => value !== initial[key]);
   const isBurialCleared = Boolean(initial.burialPlace) && !fields.burialPlace;
-  return { ...current, ...changes, ...(isBurialCleared && { burialLat: undefined, burialLng: undefined }) };
+  // The form does not show the coordinates, so they must not outlive the place that they mark.
+  const isBurialReplaced = isBurialCleared || !canBeSamePlace(initial.burialPlace, fields.burialPlace);
+  return { ...current, ...changes, ...(isBurialReplaced && { burialLat: undefined, burialLng: undefined }) };
 }

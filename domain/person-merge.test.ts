@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { buildTestFamily } from "@/test/support/build-test-family";
 import { buildPerson, buildRelation } from "@/test/support/record-builders";
-import { mergePersonFields, mergeRelations, validateMerge } from "./person-merge";
+import { createGraveLookup } from "@/test/support/trip-builders";
+import { createMergeTransaction, mergePersonFields, mergeRelations, validateMerge } from "./person-merge";
 import { MAX_NOTES_LENGTH, personSchema } from "./records";
 
 const describeGrave = (graveId) => graveId && `Plot ${graveId}`;
@@ -70,4 +71,33 @@ test("moves new relations and drops repeats and self-links", () => {
 
 test("refuses to merge a person with their ancestor", () => {
   expect(validateMerge(buildTestFamily("A > B", "B > C"), "C", "A")).toContain("ancestor");
+});
+
+test("takes the duplicate's coordinates for the same burial place", () => {
+  const merged = mergeFields(
+    { burialPlace: "Oak Hill, Ohio" },
+    { burialPlace: "Oak Hill", burialLat: 40, burialLng: -83 },
+  );
+  expect(merged).toMatchObject({ burialPlace: "Oak Hill, Ohio", burialLat: 40, burialLng: -83 });
+});
+
+test("keeps the coordinates of a different burial place in the notes only", () => {
+  const merged = mergeFields({ burialPlace: "Kraków" }, { burialPlace: "Oak Hill", burialLat: 40, burialLng: -83 });
+  expect(merged.burialLat).toBeUndefined();
+  expect(merged.notes).toBe("Place of burial also recorded as: Oak Hill · 40.000000, -83.000000");
+});
+
+test("makes the survivor the user's own person when the duplicate was", () => {
+  const pair = { survivor: buildPerson(), duplicate: buildPerson() };
+  const records = { getGrave: createGraveLookup([]), listRelations: () => [], selfPersonId: pair.duplicate.id };
+  const { save } = createMergeTransaction(pair, pair.survivor, records);
+  expect(save.profiles).toMatchObject([{ selfPersonId: pair.survivor.id }]);
+});
+
+test("writes the name in the notes of the grave that is unlinked", () => {
+  const graves = [buildGrave(), buildGrave({ notes: "By the wall" })];
+  const [survivor, duplicate] = graves.map((grave) => buildPerson({ graveId: grave.id }));
+  const records = { getGrave: createGraveLookup(graves), listRelations: () => [] };
+  const { save } = createMergeTransaction({ survivor, duplicate }, survivor, records);
+  expect(save.graves).toEqual([{ ...graves[1], notes: "By the wall\n\nAlso recorded as the grave of Ana Reyes." }]);
 });

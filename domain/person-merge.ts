@@ -3,7 +3,18 @@ import { type Family, type FamilyRelation, isAncestorOf } from "./family";
 import { formatCoordinates } from "./geo";
 import { formatLifeDate, getBirthDate, getDeathDate, type LifeDate } from "./life-date";
 import { splitWords } from "./people-search";
-import { dateQualifierSchema, type Draft, MAX_NOTES_LENGTH, type Person } from "./records";
+import { formatPersonName } from "./person-name";
+import { canBeSamePlace } from "./person-places";
+import {
+  dateQualifierSchema,
+  type Draft,
+  type Grave,
+  MAX_NOTES_LENGTH,
+  type Person,
+  PROFILE_ID,
+  type Transaction,
+} from "./records";
+import { joinDetails } from "./text";
 import { UserFacingError } from "./user-facing-error";
 
 type PersonDraft = Draft<Person>;
@@ -35,7 +46,7 @@ function formatOptionalDate(date: LifeDate | undefined): string | undefined {
   return date && formatLifeDate(date);
 }
 
-const MERGE_FIELDS: readonly MergeField[] = [
+const COMMON_FIELDS: readonly MergeField[] = [
   { label: "Given name", keys: ["givenName"], formatValue: (person) => person.givenName },
   { label: "Family name", keys: ["familyName"], formatValue: (person) => person.familyName },
   { label: "Family name at birth", keys: ["birthName"], formatValue: (person) => person.birthName },
@@ -52,15 +63,29 @@ const MERGE_FIELDS: readonly MergeField[] = [
     formatValue: (person) => formatOptionalDate(getDeathDate(person)),
   },
   { label: "Place of death", keys: ["deathPlace"], formatValue: (person) => person.deathPlace },
-  { label: "Place of burial", keys: ["burialPlace"], formatValue: (person) => person.burialPlace },
-  {
-    label: "Burial coordinates",
-    keys: ["burialLat", "burialLng"],
-    formatValue: ({ burialLat: lat, burialLng: lng }) =>
-      lat === undefined || lng === undefined ? undefined : formatCoordinates({ lat, lng }),
-  },
   { label: "Grave", keys: ["graveId"], formatValue: (person, pair) => pair.describeGrave?.(person.graveId) },
 ];
+
+function formatBurialCoordinates({ burialLat: lat, burialLng: lng }: PersonDraft): string | undefined {
+  return lat === undefined || lng === undefined ? undefined : formatCoordinates({ lat, lng });
+}
+
+const SEPARATE_BURIAL_FIELDS: readonly MergeField[] = [
+  { label: "Place of burial", keys: ["burialPlace"], formatValue: (person) => person.burialPlace },
+  { label: "Burial coordinates", keys: ["burialLat", "burialLng"], formatValue: formatBurialCoordinates },
+];
+
+const COMBINED_BURIAL_FIELD: MergeField = {
+  label: "Place of burial",
+  keys: ["burialPlace", "burialLat", "burialLng"],
+  formatValue: (person) => joinDetails(person.burialPlace, formatBurialCoordinates(person)),
+};
+
+/** Of two different burial places, each keeps its own coordinates. */
+function listMergeFields({ survivor, duplicate }: MergePair): MergeField[] {
+  const isSamePlace = canBeSamePlace(survivor.burialPlace, duplicate.burialPlace);
+  return [...COMMON_FIELDS, ...(isSamePlace ? SEPARATE_BURIAL_FIELDS : [COMBINED_BURIAL_FIELD])];
+}
 
 /** Returns the user-facing reason why the two cannot be one person, or `null`. */
 export function validateMerge(family: Family, firstId: string, secondId: string): string | null {
@@ -79,7 +104,7 @@ function isRefinementOf(value: string, other: string): boolean {
 
 /** Returns the fields in which the records differ. The survivor's value is chosen unless the other refines it. */
 export function listMergeConflicts(pair: MergePair): MergeConflict[] {
-  return MERGE_FIELDS.flatMap(({ label, keys, formatValue }) => {
+  return listMergeFields(pair).flatMap(({ label, keys, formatValue }) => {
     const survivor = formatValue(pair.survivor, pair);
     const duplicate = formatValue(pair.duplicate, pair);
     if (!survivor || !duplicate || keys.every((key) => pair.survivor[key] === pair.duplicate[key])) {
@@ -100,7 +125,7 @@ export function mergePersonFields(
 ): PersonDraft {
   const { survivor, duplicate } = pair;
   const merged = { ...survivor };
-  for (const { label, keys, formatValue } of MERGE_FIELDS) {
+  for (const { label, keys, formatValue } of listMergeFields(pair)) {
     const chosenSide = conflicts.find((conflict) => conflict.label === label)?.chosenSide;
     if (formatValue(duplicate, pair) && chosenSide !== "survivor") {
       Object.assign(merged, Object.fromEntries(keys.map((key) => [key, duplicate[key]])));
@@ -148,4 +173,31 @@ export function mergeRelations(
     }
   }
   return { moved, redundantIds };
+}
+
+interface MergeRecords {
+  getGrave(graveId: string | undefined): Grave | undefined;
+  listRelations(personId: string): readonly FamilyRelation[];
+  selfPersonId: string | undefined;
+}
+
+/** Saves `merged`, the result of `mergePersonFields`, and moves each reference to the duplicate to the survivor. */
+export function createMergeTransaction(
+  pair: MergePair,
+  merged: PersonDraft,
+  { getGrave, listRelations, selfPersonId }: MergeRecords,
+): Transaction {
+  const { survivor, duplicate } = pair;
+  const { moved, redundantIds } = mergeRelations(pair, listRelations);
+  // A person has one grave, so the other one keeps the name in its notes.
+  const graveNote = `Also recorded as the grave of ${formatPersonName(merged)}.`;
+  const unlinkedGraves = [survivor.graveId, duplicate.graveId]
+    .filter((graveId) => graveId !== merged.graveId)
+    .flatMap((graveId) => getGrave(graveId) ?? [])
+    .map((grave) => ({ ...grave, notes: `${grave.notes ?? ""}\n\n${graveNote}` }));
+  const profiles = selfPersonId === duplicate.id ? [{ id: PROFILE_ID, selfPersonId: survivor.id }] : [];
+  return {
+    save: { people: [merged], relations: moved, graves: unlinkedGraves, profiles },
+    delete: { people: [duplicate.id], relations: redundantIds },
+  };
 }

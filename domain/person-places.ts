@@ -1,3 +1,4 @@
+import { isSubset } from "es-toolkit";
 import { splitWords } from "./people-search";
 import type { Person } from "./records";
 
@@ -27,4 +28,10 @@ export function suggestPlaces(text: string, searchPeople: (text: string) => Pers
     .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
     .slice(0, MAX_SUGGESTIONS)
     .map(([place]) => place);
+}
+
+/** True when one has every word of the other, as "Oak Hill" and "Oak Hill, Ohio" do. An absent place matches any. */
+export function canBeSamePlace(left = "", right = ""): boolean {
+  const [leftWords, rightWords] = [splitWords(left), splitWords(right)];
+  return isSubset(leftWords, rightWords) || isSubset(rightWords, leftWords);
 }

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { formatCoordinates } from "@/domain/geo";
 import {
+  createMergeTransaction,
   listMergeConflicts,
   type MergeConflict,
   mergePersonFields,
-  mergeRelations,
   type MergeSide,
   validateMerge,
 } from "@/domain/person-merge";
 import { formatPersonName } from "@/domain/person-name";
-import { type Person, PROFILE_ID } from "@/domain/records";
+import type { Person } from "@/domain/records";
 import { joinDetails } from "@/domain/text";
 import { useFamily } from "./use-family";
 import { useSelfPerson } from "./use-kinship";
@@ -28,7 +28,7 @@ export function usePersonMerge(survivor: Person, duplicate: Person): PersonMerge
   const graves = useTable("graves");
   const cemeteries = useTable("cemeteries");
   const relations = useTable("relations");
-  const isDuplicateSelf = useSelfPerson()?.id === duplicate.id;
+  const selfPersonId = useSelfPerson()?.id;
   const problem = validateMerge(useFamily(), survivor.id, duplicate.id);
   const commitWithUndo = useUndoableCommit();
   const [sidesByLabel, setSidesByLabel] = useState<Record<string, MergeSide>>({});
@@ -45,21 +45,8 @@ export function usePersonMerge(survivor: Person, duplicate: Person): PersonMerge
 
   async function commitMerge(): Promise<void> {
     const person = mergePersonFields(pair, conflicts);
-    const name = formatPersonName(person);
-    const { moved, redundantIds } = mergeRelations(pair, relations.listReferencing);
-    // A person has one grave, so the other one keeps the name in its notes.
-    const unlinkedGraves = [survivor.graveId, duplicate.graveId]
-      .filter((graveId) => graveId !== person.graveId)
-      .flatMap((graveId) => graves.get(graveId) ?? [])
-      .map((grave) => ({ ...grave, notes: `${grave.notes ?? ""}\n\nAlso recorded as the grave of ${name}.` }));
-    const profiles = isDuplicateSelf ? [{ id: PROFILE_ID, selfPersonId: survivor.id }] : [];
-    await commitWithUndo(
-      {
-        save: { people: [person], relations: moved, graves: unlinkedGraves, profiles },
-        delete: { people: [duplicate.id], relations: redundantIds },
-      },
-      `Merged into ${name}`,
-    );
+    const records = { getGrave: graves.get, listRelations: relations.listReferencing, selfPersonId };
+    await commitWithUndo(createMergeTransaction(pair, person, records), `Merged into ${formatPersonName(person)}`);
   }
 
   return {
