@@ -1,5 +1,5 @@
 import { groupBy, sortBy, uniq } from "es-toolkit";
-import { collectAncestors, type Family } from "./family";
+import { collectAncestors, type Family, listSpouseIds } from "./family";
 import { listLinkedSiblingIds, listSiblingIds } from "./family/siblings";
 import type { Grave } from "./records";
 
@@ -29,13 +29,12 @@ function collectDegrees(family: Family, personId: string): Map<string, number> {
 
 /** The person, every ancestor, relatives up to `MAX_DEGREE`, the closest in-laws, and the spouses of them all. */
 function listRelativeIdsByCloseness(family: Family, personId: string): string[] {
-  const listSpouseIds = (id: string): string[] => family.getRelatives(id).spouses.map((spouse) => spouse.personId);
   const relatives = Array.from(collectDegrees(family, personId), ([id, degree]) => ({ id, degree }));
-  const inLaws = listSpouseIds(personId).flatMap((spouseId) => [
+  const inLaws = listSpouseIds(family, personId).flatMap((spouseId) => [
     ...family.getRelatives(spouseId).parents.map((parent) => ({ id: parent.personId, degree: 2 })),
     ...listSiblingIds(family, spouseId).map((id) => ({ id, degree: 3 })),
   ]);
-  return sortBy([...relatives, ...inLaws], ["degree"]).flatMap(({ id }) => [id, ...listSpouseIds(id)]);
+  return sortBy([...relatives, ...inLaws], ["degree"]).flatMap(({ id }) => [id, ...listSpouseIds(family, id)]);
 }
 
 export interface CemeteryGraves {

@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { RowGroupCell, SearchField, StatusView, VirtualList } from "@/components/ui";
+import { RowGroupCell, SearchField, VirtualList } from "@/components/ui";
 import type { Coordinates } from "@/domain/geo";
 import { useGraveSearch } from "@/hooks/use-grave-search";
 import { useTable } from "@/hooks/use-records";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { NearbyGraveRow } from "./nearby-grave-row";
+import { NoGraveMatchesView } from "./no-grave-matches-view";
 
 const ADD_BUTTON_CLEARANCE = 76;
 
@@ -25,9 +26,7 @@ export function GravesList({ origin, addButton }: { origin: Coordinates | null; 
             <NearbyGraveRow grave={item} origin={origin} />
           </RowGroupCell>
         )}
-        ListEmptyComponent={
-          <StatusView icon="search" title="No grave matches" message="Try fewer letters or another name." />
-        }
+        ListEmptyComponent={<NoGraveMatchesView />}
       />
       <View className="absolute right-4 pb-2" style={{ bottom: tabBarInset }}>
         {addButton}

@@ -6,7 +6,7 @@ import { parsePersonText } from "@/domain/person-text";
 import { useFamily } from "@/hooks/use-family";
 import { useNewRelative } from "@/hooks/use-new-relative";
 import { createId } from "@/services/create-id";
-import { showDialog } from "@/store/dialog-store";
+import { showAlert } from "@/store/dialog-store";
 import { LinkOptions, summarizeOffers } from "./link-options";
 import { PersonDraftSheet } from "./person-draft-sheet";
 import { PersonPicker } from "./person-picker";
@@ -77,7 +77,7 @@ export function AddRelativeSheet({ personId, role, onClose }: AddRelativeSheetPr
   const selectExisting = (relative: FamilyMember): void => {
     const conflict = findLinkConflict(family, getPrimaryLink({ person, relative, role }));
     if (conflict) {
-      void showDialog({ title: "This link cannot be added", message: conflict, choices: [], cancelLabel: "OK" });
+      showAlert("This link cannot be added", conflict);
     } else {
       setSelection({ relative, isNew: false });
     }

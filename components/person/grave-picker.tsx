@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { GraveRow } from "@/components/grave/grave-row";
-import { RowGroupCell, SearchField, Sheet, StatusView, VirtualList } from "@/components/ui";
+import { NoGraveMatchesView } from "@/components/grave/no-grave-matches-view";
+import { RowGroupCell, SearchField, Sheet, VirtualList } from "@/components/ui";
 import type { Grave } from "@/domain/records";
 import { useGraveSearch } from "@/hooks/use-grave-search";
 import { useGraveSummarizer } from "@/hooks/use-grave-summary";
@@ -29,9 +30,7 @@ function GraveSearch({ onPick }: Pick<GravePickerProps, "onPick">): ReactElement
             <GraveRow summary={getSummary(item)} hasChevron={false} onPress={() => onPick(item)} />
           </RowGroupCell>
         )}
-        ListEmptyComponent={
-          <StatusView icon="search" title="No grave matches" message="Try fewer letters or another name." />
-        }
+        ListEmptyComponent={<NoGraveMatchesView />}
       />
     </>
   );

@@ -1,8 +1,8 @@
-import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { PhotoImage } from "@/components/photo/photo-image";
 import { AppText, Avatar } from "@/components/ui";
+import { sortGravePhotos } from "@/domain/grave";
 import { getInitials } from "@/domain/person-name";
 import type { Draft, Person } from "@/domain/records";
 import { useTable } from "@/hooks/use-records";
@@ -10,7 +10,7 @@ import { useTable } from "@/hooks/use-records";
 function useCoverPhotoId({ graveId }: Draft<Person>): string | undefined {
   const grave = useTable("graves").get(graveId);
   const photos = useTable("photos");
-  return grave && sortBy(photos.listReferencing(grave.id), ["sortIndex", "id"])[0]?.id;
+  return grave && sortGravePhotos(photos.listReferencing(grave.id))[0]?.id;
 }
 
 /** The cover photo of the person's grave, or their initials. */

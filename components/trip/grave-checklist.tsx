@@ -2,7 +2,8 @@ import { difference, union, xor } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { GraveRow } from "@/components/grave/grave-row";
-import { AppText, Button, RowGroupCell, SearchField, StatusView, VirtualList } from "@/components/ui";
+import { NoGraveMatchesView } from "@/components/grave/no-grave-matches-view";
+import { AppText, Button, RowGroupCell, SearchField, VirtualList } from "@/components/ui";
 import type { Grave } from "@/domain/records";
 import { formatInteger } from "@/domain/text";
 import { STOP_LIMIT_MESSAGE } from "@/domain/trip";
@@ -65,9 +66,7 @@ export function GraveChecklist({ graves, selectedIds, maxCount, onChange, header
       extraData={selectedIds}
       keyExtractor={(grave) => grave.id}
       ListHeaderComponent={listHeader}
-      ListEmptyComponent={
-        <StatusView icon="search" title="No grave matches" message="Try fewer letters or another name." />
-      }
+      ListEmptyComponent={<NoGraveMatchesView />}
       renderItem={({ item: grave, index }) => (
         <RowGroupCell isFirst={index === 0} isLast={index === matches.length - 1}>
           <GraveRow

@@ -34,7 +34,6 @@ export const ICON_GLYPHS = {
   list: ["list.bullet", "format-list-bulleted"],
   locate: ["scope", "my-location"],
   lock: ["lock.fill", "lock"],
-  mail: ["envelope.fill", "mail"],
   map: ["map.fill", "map"],
   merge: ["arrow.triangle.merge", "merge-type"],
   more: ["ellipsis", "more-horiz"],

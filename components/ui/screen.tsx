@@ -1,10 +1,6 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View, type ViewProps } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { navigateBack } from "@/utils/navigation";
 import { Button } from "./button";
@@ -27,18 +23,16 @@ export function ScreenFooter(props: Pick<ViewProps, "children" | "onLayout">): R
 interface ScrollScreenProps extends StackHeaderProps {
   children: ReactNode;
   footer?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A pushed screen with scrolling content. The focused field and the footer stay above the keyboard. */
-export function ScrollScreen({ children, footer, scrollRef, ...headerProps }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({ children, footer, ...headerProps }: ScrollScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       <StackHeader {...headerProps} />
       <KeyboardAwareScrollView
-        ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}

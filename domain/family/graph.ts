@@ -104,3 +104,7 @@ export function buildFamily(
     listRelations: (personId) => relationsByPersonId.get(personId) ?? [],
   });
 }
+
+export function listSpouseIds(family: Family, personId: string): string[] {
+  return family.getRelatives(personId).spouses.map((link) => link.personId);
+}

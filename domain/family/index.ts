@@ -5,6 +5,7 @@ export {
   type Family,
   type FamilyMember,
   type FamilyRelation,
+  listSpouseIds,
   type RelativeLink,
   type Relatives,
 } from "./graph";

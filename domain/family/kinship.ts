@@ -1,5 +1,5 @@
 import { memoize, minBy } from "es-toolkit";
-import type { Family } from "./graph";
+import { type Family, listSpouseIds } from "./graph";
 import { createLineageFinder, type Lineage, type LineageFinder } from "./lineage";
 
 /** A lineage with an optional marriage at either end. `path` includes the spouses. */
@@ -19,10 +19,6 @@ const MAX_CLOSE_DISTANCE = 4;
 export function createSpouseKinship(personId: string, spouseId: string): Kinship {
   const path = [personId, spouseId];
   return { up: 0, down: 0, isHalf: false, nature: undefined, path, startsWithMarriage: false, endsWithMarriage: true };
-}
-
-function listSpouseIds(family: Family, personId: string): string[] {
-  return family.getRelatives(personId).spouses.map((link) => link.personId);
 }
 
 function isImmediate({ up, down }: Lineage): boolean {

@@ -8,3 +8,7 @@ export const MAX_TRIP_STOPS = 50;
 export const MIN_CEMETERY_RADIUS_M = 10;
 export const DEFAULT_CEMETERY_RADIUS_M = 300;
 export const MAX_CEMETERY_RADIUS_M = 2000;
+
+/** The longer edge of a photo's two files, in pixels. */
+export const FULL_MAX_EDGE = 2048;
+export const THUMBNAIL_MAX_EDGE = 320;

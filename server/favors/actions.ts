@@ -15,7 +15,7 @@ import {
 } from "@/domain/favor";
 import { HttpError } from "../http/http-error";
 import type { EncodedImage } from "../photos/image-store";
-import { findRecord } from "../sync/read-records";
+import { assertGraveExists } from "../sync/read-records";
 import type { StoredFavor } from "./repository";
 import { type FavorTransaction, saveDueTimers, saveEvent } from "./transitions";
 import { isVisibleToRole, throwFavorNotFound } from "./visibility";
@@ -59,9 +59,7 @@ export async function createFavor(
   if (!deadline) {
     throw new HttpError(422, "invalid_deadline", DEADLINE_MESSAGE);
   }
-  if (!(await findRecord(transaction, requesterId, "graves", graveId))) {
-    throw new HttpError(404, "not_found", "This grave was deleted, or has not been synced yet.");
-  }
+  await assertGraveExists(transaction, requesterId, graveId);
   if (requests.filter((favor) => isAwaitingProof(applyTimers(favor, now).status)).length >= MAX_OPEN_FAVORS) {
     const limitMessage = `You can have up to ${MAX_OPEN_FAVORS} favors open at once. Cancel one, or wait for its proof.`;
     throw new HttpError(422, "too_many_favors", limitMessage);

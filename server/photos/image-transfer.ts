@@ -1,14 +1,13 @@
 import type { Request, Response } from "express";
 import sharp from "sharp";
 import { z } from "zod";
+import { FULL_MAX_EDGE, THUMBNAIL_MAX_EDGE } from "@/domain/records";
 import { HttpError } from "../http/http-error";
 import { parseInput, readRawBody } from "../http/request-input";
 import { type EncodedImage, IMAGE_SIZES, type ImageStore } from "./image-store";
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const MAX_MEGAPIXELS = 52;
-const FULL_MAX_EDGE = 2048;
-const THUMBNAIL_MAX_EDGE = 320;
 const JPEG_QUALITY = 85;
 
 const imageQuerySchema = z.object({ size: z.enum(IMAGE_SIZES).default("full") });

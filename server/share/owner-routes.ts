@@ -3,11 +3,10 @@ import { OK_RESPONSE } from "@/domain/api/common";
 import type { ShareLink } from "@/domain/api/share";
 import { authenticate, runWithUserLock } from "../accounts/authenticate";
 import type { ServerContext } from "../context";
-import { HttpError } from "../http/http-error";
 import { createRateLimit } from "../http/rate-limit";
 import { readIdParameter } from "../http/request-input";
 import type { Repositories } from "../storage";
-import { findRecord } from "../sync/read-records";
+import { assertGraveExists } from "../sync/read-records";
 import type { ShareLinkRow } from "./repository";
 import { generateShareToken } from "./tokens";
 
@@ -17,9 +16,7 @@ async function findOrCreateLink(
   graveId: string,
   now: Date,
 ): Promise<ShareLinkRow> {
-  if (!(await findRecord(repositories, ownerId, "graves", graveId))) {
-    throw new HttpError(404, "not_found", "This grave was deleted, or has not been synced yet.");
-  }
+  await assertGraveExists(repositories, ownerId, graveId);
   const activeLink = await repositories.shareLinks.findByGrave(ownerId, graveId);
   if (activeLink) {
     return activeLink;

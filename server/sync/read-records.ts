@@ -1,5 +1,6 @@
-import { sortBy } from "es-toolkit";
+import { sortGravePhotos } from "@/domain/grave";
 import type { Cemetery, Grave, Person, Photo, RecordTypes, TableName } from "@/domain/records";
+import { HttpError } from "../http/http-error";
 import type { Repositories } from "../storage";
 
 /** Resolves to `undefined` for a deleted record too. */
@@ -11,6 +12,12 @@ export async function findRecord<Name extends TableName>(
 ): Promise<RecordTypes[Name] | undefined> {
   const matches = id ? await records.listByIds(ownerId, tableName, [id]) : [];
   return matches.find((record) => !record.deletedAt);
+}
+
+export async function assertGraveExists(repositories: Repositories, ownerId: string, graveId: string): Promise<void> {
+  if (!(await findRecord(repositories, ownerId, "graves", graveId))) {
+    throw new HttpError(404, "not_found", "This grave was deleted, or has not been synced yet.");
+  }
 }
 
 export interface GraveDetails {
@@ -34,6 +41,6 @@ export async function findGraveDetails(
     grave,
     cemetery: await findRecord(repositories, ownerId, "cemeteries", grave.cemeteryId),
     people: await repositories.records.listByGraves(ownerId, "people", [graveId]),
-    photos: sortBy(await repositories.records.listByGraves(ownerId, "photos", [graveId]), ["sortIndex", "id"]),
+    photos: sortGravePhotos(await repositories.records.listByGraves(ownerId, "photos", [graveId])),
   };
 }

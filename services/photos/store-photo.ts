@@ -1,13 +1,10 @@
 import type { Coordinates } from "@/domain/geo";
-import type { Draft, Photo } from "@/domain/records";
+import { type Draft, FULL_MAX_EDGE, type Photo, THUMBNAIL_MAX_EDGE } from "@/domain/records";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { createId } from "@/services/create-id";
 import { throwStorageError } from "@/services/database/storage-error";
 import type { PhotoFiles, TemporaryJpeg } from "@/services/device/photo-files";
 import { getPhotoFileName, PHOTO_SIZES } from "./photo-file-name";
-
-const FULL_MAX_EDGE = 2048;
-const THUMBNAIL_MAX_EDGE = 320;
 
 export interface PhotoSource {
   uri: string;

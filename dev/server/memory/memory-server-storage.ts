@@ -1,6 +1,7 @@
 import { Mutex } from "es-toolkit";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Repositories, Storage } from "@/server/storage";
+import { runExclusively } from "@/utils/mutex";
 import { createMemoryCodes, createMemorySessions, createMemoryUsers } from "./accounts";
 import { createMemoryFavors } from "./favors";
 import { createMemoryInbox } from "./inbox";
@@ -24,14 +25,7 @@ export function createMemoryServerStorage(): Storage {
   };
   return {
     ...repositories,
-    async runTransaction(operation) {
-      await transactionMutex.acquire();
-      try {
-        return await operation(repositories);
-      } finally {
-        transactionMutex.release();
-      }
-    },
+    runTransaction: (operation) => runExclusively(transactionMutex, () => operation(repositories)),
     createRateLimiter: (options) => new RateLimiterMemory(options),
     checkHealth: async () => {},
     close: async () => {},
