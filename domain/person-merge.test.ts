@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { buildTestFamily } from "@/test/support/build-test-family";
-import { buildPerson, buildRelation } from "@/test/support/record-builders";
+import { buildGrave, buildPerson, buildRelation } from "@/test/support/record-builders";
 import { createGraveLookup } from "@/test/support/trip-builders";
 import { createMergeTransaction, mergePersonFields, mergeRelations, validateMerge } from "./person-merge";
 import { MAX_NOTES_LENGTH, personSchema } from "./records";
