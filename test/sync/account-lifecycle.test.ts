@@ -96,15 +96,15 @@ test("signing out of a fully synced account leaves nothing on the device", async
   expect([listAccountValues(device), device.files.size, device.keychain.size]).toEqual([[], 0, 0]);
 });
 
-test("a write that arrives after signing out gives the next guest none of the records", async () => {
+test("a write that arrives after a switch of account does not store the removed records again", async () => {
   const device = await openSignedInDevice(server, await createSavedUser(server.url));
   const { database } = device.account;
   const { grave } = await device.addGrave();
   await device.syncNow();
   await device.accounts.signOut(device.account);
-  await Promise.allSettled([database.commit({ save: { graves: [grave] } })]);
   await device.accounts.continueAsGuest();
-  expect(device.listRecords("graves")).toEqual([]);
+  await Promise.allSettled([database.commit({ save: { graves: [grave] } })]);
+  expect([...device.storage.values.values()].join()).not.toContain(grave.id);
 });
 
 test.each([
