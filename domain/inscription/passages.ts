@@ -1,4 +1,5 @@
 import { dropRightWhile } from "es-toolkit";
+import { MAX_NAME_LENGTH } from "../records";
 import { getFamilyNameWords, isInitials } from "./name-words";
 import type { DateToken, Token } from "./tokenize";
 
@@ -82,7 +83,7 @@ function findCandidates(tokens: readonly Token[]): NameCandidate[] {
   let subjectIndex: number | undefined;
   for (const [index, token] of tokens.entries()) {
     const subject = candidates.at(-1);
-    if (token.kind === "name") {
+    if (token.kind === "name" && token.words.join(" ").length <= MAX_NAME_LENGTH) {
       const before = tokens[index - 1]?.kind ?? "lineBreak";
       const after = tokens[index + 1]?.kind;
       const context = getNameContext(precedingKinds, before === "lineBreak");

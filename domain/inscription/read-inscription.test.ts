@@ -129,3 +129,10 @@ test("every suggested person is a valid record", () => {
     }),
   );
 });
+
+test.each(["NÉE", "WIFE OF LUIS"])("ignores text after %s that is too long for a name field", (marker) => {
+  const lines = [`ANA REYES ${marker} ${"ORTEGA".repeat(40)}`, "1931 - 2004"];
+  expect(readInscription(lines, CURRENT_YEAR).people).toEqual([
+    { givenName: "Ana", familyName: "Reyes", birthDate: "1931", deathDate: "2004" },
+  ]);
+});
