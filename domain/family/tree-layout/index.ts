@@ -1,4 +1,4 @@
 export { countBranch, MAX_BRANCH_COUNT } from "./count-branch";
 export { layoutTree } from "./layout-tree";
 export { DEFAULT_CARD_SIZE } from "./spacing";
-export type { Point, Rectangle, Size, TreeCard, TreeDepth, TreeLayout, TreeLink, TreeSlot } from "./types";
+export type { Point, Rectangle, Size, TreeCard, TreeDepth, TreeLayout, TreeLink } from "./types";
