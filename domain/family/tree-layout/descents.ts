@@ -11,8 +11,21 @@ export interface Descent {
 }
 
 const PORT_RANGE = 20;
+/** A line this close to a card's center runs straight down, without a bend. */
+const MAX_STRAIGHT_OFFSET = 12;
 /** Horizontal lines that come closer than this would look like one. */
 const MIN_LINE_DISTANCE = 10;
+
+function getPortX(child: ChartCard, anchorX: number): number {
+  const hasOnePort = child.role === "child" || child.role === "sibling";
+  const centerX = getCenterX(child);
+  return hasOnePort && Math.abs(centerX - anchorX) <= MAX_STRAIGHT_OFFSET ? anchorX : centerX;
+}
+
+function createDescent(union: Union): Descent {
+  const anchorX = getAnchorX(union);
+  return { union, anchorX, portXs: union.children.map(({ card }) => getPortX(card, anchorX)), lane: 0 };
+}
 
 /** A child of several unions is the first child of each, and those unions are consecutive. Each gets its own port. */
 function spreadSharedPorts(descents: readonly Descent[]): void {
@@ -50,12 +63,7 @@ function assignLanes(descents: readonly Descent[]): void {
 export function planDescents(unions: readonly Union[], generation: number): Descent[] {
   const descents = unions
     .filter((union) => union.person.generation === generation && union.children.length > 0)
-    .map((union) => ({
-      union,
-      anchorX: getAnchorX(union),
-      portXs: union.children.map(({ card }) => getCenterX(card)),
-      lane: 0,
-    }))
+    .map(createDescent)
     .sort((left, right) => left.anchorX - right.anchorX);
   spreadSharedPorts(descents);
   assignLanes(descents);
