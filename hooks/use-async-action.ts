@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useRef, useState } from "react";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { createDefectReporter } from "@/services/defect-reporter";
@@ -22,8 +23,12 @@ interface AsyncAction {
   isPending: boolean;
 }
 
-/** While a promise returned by `action` is pending, further calls are ignored. A rejection opens the error dialog. */
+/**
+ * Ignores calls while a promise returned by `action` is pending, and while the screen is not focused. A rejection opens
+ * the error dialog.
+ */
 export function useAsyncAction(action: (() => unknown) | undefined): AsyncAction {
+  const navigation = useNavigation();
   const showError = useErrorDialog();
   const [isPending, setIsPending] = useState(false);
   // State updates too late to block a second press in the same frame.
@@ -35,7 +40,11 @@ export function useAsyncAction(action: (() => unknown) | undefined): AsyncAction
   }
 
   function runAction(): void {
-    const result = isPendingRef.current ? undefined : action?.();
+    // The second tap of a double tap still reaches this screen while the screen that the first one pushed slides in.
+    if (isPendingRef.current || !navigation.isFocused()) {
+      return;
+    }
+    const result = action?.();
     if (result instanceof Promise) {
       updatePending(true);
       void result.catch(showError).finally(() => updatePending(false));

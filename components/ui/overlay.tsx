@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import {
   createContext,
   type ReactElement,
@@ -12,9 +13,12 @@ import {
 import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-type OverlaysById = ReadonlyMap<string, ReactNode>;
+type OverlaysById = ReadonlyMap<string, { content: ReactNode; isVisible: boolean }>;
 
 const OverlayStoreContext = createContext<StoreApi<OverlaysById> | null>(null);
+
+/** Hides an overlay together with the overlay that renders it. */
+const OverlayVisibilityContext = createContext(true);
 
 /**
  * Renders each `Overlay` above `children` and hides the lower layers from screen readers. Overlays are plain views
@@ -23,14 +27,20 @@ const OverlayStoreContext = createContext<StoreApi<OverlaysById> | null>(null);
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [store] = useState(() => createStore<OverlaysById>(() => new Map()));
   const overlays = Array.from(useStore(store));
+  const topOverlayId = overlays.findLast(([, { isVisible }]) => isVisible)?.[0];
   return (
     <OverlayStoreContext value={store}>
-      <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">
+      <View aria-hidden={topOverlayId !== undefined} collapsable={false} className="flex-1">
         {children}
       </View>
-      {overlays.map(([id, content], index) => (
-        <View key={id} aria-hidden={index < overlays.length - 1} collapsable={false} className="absolute inset-0">
-          {content}
+      {overlays.map(([id, { content, isVisible }]) => (
+        <View
+          key={id}
+          aria-hidden={id !== topOverlayId}
+          collapsable={false}
+          className={isVisible ? "absolute inset-0" : "hidden"}
+        >
+          <OverlayVisibilityContext value={isVisible}>{content}</OverlayVisibilityContext>
         </View>
       ))}
     </OverlayStoreContext>
@@ -43,10 +53,15 @@ interface OverlayProps {
   onRequestClose: () => void;
 }
 
-/** Moves `children` to the nearest `OverlayHost`. They receive the host's contexts, not the caller's. */
+/**
+ * Moves `children` to the nearest `OverlayHost`. They receive the host's contexts, not the caller's. While a link or a
+ * notification covers the caller's screen with another, they are hidden and keep their state.
+ */
 export function Overlay({ children, onRequestClose }: OverlayProps): null {
   const store = use(OverlayStoreContext);
   const id = useId();
+  const isScreenFocused = useIsFocused();
+  const isVisible = use(OverlayVisibilityContext) && isScreenFocused;
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -54,12 +69,14 @@ export function Overlay({ children, onRequestClose }: OverlayProps): null {
   }, [id, store]);
 
   useLayoutEffect(() => {
-    store?.setState((overlays) => new Map(overlays).set(id, children), true);
-  }, [children, id, store]);
+    store?.setState((overlays) => new Map(overlays).set(id, { content: children, isVisible }), true);
+  }, [children, id, isVisible, store]);
 
   const handleBackPress = useEffectEvent(() => {
-    onRequestClose();
-    return true;
+    if (isVisible) {
+      onRequestClose();
+    }
+    return isVisible;
   });
 
   // Subscribes once, so the most recently opened overlay handles the event first.

@@ -32,7 +32,7 @@ export function breakOverlays({ page }) {
   return page.evaluate(() => {
     const { from } = Array;
     Array.from = (source, ...args) => {
-      if (source instanceof Map && from(source.values()).flat()[0]?.$$typeof && window.loggedErrors.length === 0) {
+      if (source instanceof Map && from(source.values())[0]?.isVisible && window.loggedErrors.length === 0) {
         throw new Error("Injected failure");
       }
       return from(source, ...args);
