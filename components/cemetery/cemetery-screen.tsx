@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { PinEditor } from "@/components/grave/pin-editor";
 import { Button, Card, FormTextField, MissingRecordScreen, ScrollScreen, Section, SwitchRow } from "@/components/ui";
-import { cemeteryFormSchema, radiusTextSchema } from "@/domain/grave";
+import { cemeteryFormSchema, createSaveCemeteryTransaction, radiusTextSchema } from "@/domain/grave";
 import { getZoomForRadius } from "@/domain/map/viewport";
 import type { Cemetery } from "@/domain/records";
 import { useCemeteryShape } from "@/hooks/use-cemetery-shape";
@@ -27,7 +27,8 @@ function CemeteryForm({ cemetery }: { cemetery: Cemetery }): ReactElement {
   ]);
 
   const saveCemetery = handleSubmit(async (values) => {
-    await database.commit({ save: { cemeteries: [{ id, ...values, ...values.center }] } });
+    const editedCemetery = { id, ...values, ...values.center };
+    await database.commit(createSaveCemeteryTransaction(editedCemetery, database.records.getState()));
     disableGuard();
     navigateBack();
   });

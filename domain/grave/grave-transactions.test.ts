@@ -3,7 +3,11 @@ import { describe, expect, test } from "vitest";
 import { createTables } from "@/test/support/create-tables";
 import { buildCemetery, buildGrave, buildPerson, buildPhoto, getPositionAt } from "@/test/support/record-builders";
 import { createGraveDraft } from "./grave-draft";
-import { createDeleteGraveTransaction, createSaveGravesTransaction } from "./grave-transactions";
+import {
+  createDeleteGraveTransaction,
+  createSaveCemeteryTransaction,
+  createSaveGravesTransaction,
+} from "./grave-transactions";
 
 function buildEdit(overrides = {}) {
   return { ...createGraveDraft(randomUUID()), pin: getPositionAt(0, 0), ...overrides };
@@ -42,6 +46,38 @@ describe("cemetery", () => {
   test("graves saved together share a new cemetery", () => {
     const edits = [buildEdit({ cemeteryName: "Rock Creek" }), buildEdit({ cemeteryName: "Rock Creek" })];
     expect(createTransaction(edits).save.cemeteries).toHaveLength(1);
+  });
+
+  test("a new name renames the unnamed cemetery around the pin", () => {
+    const cemetery = buildCemetery({ name: "Unnamed cemetery", ...getPositionAt(100, 0) });
+    const { save } = createTransaction([buildEdit({ cemeteryName: "Rock Creek" })], { cemeteries: [cemetery] });
+    expect(save.cemeteries).toEqual([{ ...cemetery, name: "Rock Creek" }]);
+  });
+
+  test("a new name leaves an unnamed cemetery that does not contain the pin", () => {
+    const cemetery = buildCemetery({ name: "Unnamed cemetery", ...getPositionAt(500, 0) });
+    const { save } = createTransaction([buildEdit({ cemeteryName: "Rock Creek" })], { cemeteries: [cemetery] });
+    expect(save.graves[0].cemeteryId).not.toBe(cemetery.id);
+  });
+});
+
+describe("saving a cemetery", () => {
+  test("merges a nearby cemetery of the same name", () => {
+    const [cemetery, duplicate] = [buildCemetery(), buildCemetery(getPositionAt(100, 0))];
+    const grave = buildGrave({ cemeteryId: duplicate.id });
+    const tables = createTables({ cemeteries: [cemetery, duplicate], graves: [grave] });
+    expect(createSaveCemeteryTransaction(cemetery, tables)).toEqual({
+      save: { cemeteries: [cemetery], graves: [{ ...grave, cemeteryId: cemetery.id }] },
+      delete: { cemeteries: [duplicate.id] },
+    });
+  });
+
+  test.each([
+    ["a distant cemetery of the same name", "St Mary", 9000],
+    ["another unnamed cemetery", "Unnamed cemetery", 900],
+  ])("keeps %s", (_description, name, distanceM) => {
+    const cemeteries = [buildCemetery({ name }), buildCemetery({ name, ...getPositionAt(distanceM, 0) })];
+    expect(createSaveCemeteryTransaction(cemeteries[0], createTables({ cemeteries })).delete.cemeteries).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
-import { differenceBy, isEqual } from "es-toolkit";
+import { difference, differenceBy, isEqual } from "es-toolkit";
 import type { Cemetery, Draft, Grave, Person, Photo, Transaction } from "../records";
-import { type CemeteryChoice, resolveCemetery } from "./cemetery-choice";
+import { type CemeteryChoice, listMatchingCemeteries, resolveCemetery, UNNAMED_CEMETERY } from "./cemetery-choice";
 import { createGraveDraft, type GraveDraft, type Pin } from "./grave-draft";
 
 const GRAVE_FIELDS = ["pin", "cemeteryName", "plotNote", "notes"] as const;
@@ -13,7 +13,7 @@ export interface GraveEdit extends GraveDraft, Pick<CemeteryChoice, "suggestion"
 
 interface CurrentRecords {
   cemeteries: { get(id: string | undefined): Cemetery | undefined; list(): readonly Cemetery[] };
-  graves: { get(id: string): Grave | undefined };
+  graves: { get(id: string): Grave | undefined; listReferencing(cemeteryId: string): readonly Grave[] };
   people: { get(id: string): Person | undefined };
   photos: { listReferencing(graveId: string): readonly Photo[] };
 }
@@ -29,7 +29,9 @@ export function createSaveGravesTransaction(
   nowMs: number,
   newId: () => string,
 ): Transaction {
-  const cemeteries = new Set<Draft<Cemetery>>(current.cemeteries.list());
+  const cemeteriesById = new Map<string, Draft<Cemetery>>(
+    current.cemeteries.list().map((cemetery) => [cemetery.id, cemetery]),
+  );
   const graves: Draft<Grave>[] = [];
   const people: Draft<Person>[] = [];
   const photos: Draft<Photo>[] = [];
@@ -53,8 +55,8 @@ export function createSaveGravesTransaction(
     if (isChanged("pin") || isChanged("cemeteryName")) {
       const storedName = isChanged("cemeteryName") ? undefined : current.cemeteries.get(grave.cemeteryId)?.name;
       const choice = { ...edit, cemeteryName: storedName ?? edit.cemeteryName };
-      const cemetery = resolveCemetery(choice, Array.from(cemeteries), newId);
-      cemeteries.add(cemetery);
+      const cemetery = resolveCemetery(choice, Array.from(cemeteriesById.values()), newId);
+      cemeteriesById.set(cemetery.id, cemetery);
       grave.cemeteryId = cemetery.id;
     }
     grave.plotNote = isChanged("plotNote") ? edit.plotNote : grave.plotNote;
@@ -84,10 +86,22 @@ export function createSaveGravesTransaction(
     deletedPhotoIds.push(...subtractRecords(original.photos, edit.photos).map((photo) => photo.id));
   }
 
-  return {
-    save: { cemeteries: subtractRecords(Array.from(cemeteries), current.cemeteries.list()), graves, people, photos },
-    delete: { photos: deletedPhotoIds },
-  };
+  const cemeteries = difference(Array.from(cemeteriesById.values()), current.cemeteries.list());
+  return { save: { cemeteries, graves, people, photos }, delete: { photos: deletedPhotoIds } };
+}
+
+/** Merges nearby cemeteries of the same name into `cemetery`, because a trip covers only one cemetery record. */
+export function createSaveCemeteryTransaction(
+  cemetery: Draft<Cemetery>,
+  current: Pick<CurrentRecords, "cemeteries" | "graves">,
+): Transaction {
+  const duplicateIds = listMatchingCemeteries(current.cemeteries.list(), cemetery.name, cemetery)
+    .filter(({ id, name }) => id !== cemetery.id && name !== UNNAMED_CEMETERY)
+    .map(({ id }) => id);
+  const movedGraves = duplicateIds
+    .flatMap((id) => current.graves.listReferencing(id))
+    .map((grave) => ({ ...grave, cemeteryId: cemetery.id }));
+  return { save: { cemeteries: [cemetery], graves: movedGraves }, delete: { cemeteries: duplicateIds } };
 }
 
 /** People and trips are not edited: their readers treat a deleted grave as absent. */
