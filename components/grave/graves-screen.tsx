@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { ScrollView, View } from "react-native";
-import { Button, Chip, IconButton, Screen, StatusView, TabHeader } from "@/components/ui";
+import { View } from "react-native";
+import { EmptyTabView } from "@/components/shell/empty-tab-view";
+import { Button, Chip, IconButton, Screen, TabHeader } from "@/components/ui";
 import { formatCount, formatInteger, joinDetails } from "@/domain/text";
 import { useDevices } from "@/hooks/use-app-services";
 import { useCemeteriesWithGraves } from "@/hooks/use-cemeteries";
 import { usePosition } from "@/hooks/use-position";
 import { useTable } from "@/hooks/use-records";
-import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { GravesList } from "./graves-list";
 import { GravesMap } from "./graves-map";
 
@@ -15,21 +15,16 @@ const openNewGrave = (): void => router.push("/grave/new");
 const openImport = (): void => router.push("/import");
 
 function EmptyGravesView(): ReactElement {
-  const tabBarInset = useTabBarInset();
   return (
-    <>
-      <TabHeader title="Graves" />
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>
-        <StatusView
-          icon="pin"
-          title="No graves yet"
-          message="Record a grave where it stands, or start from headstone photos you already have."
-        >
-          <Button label="Add grave" icon="add" onPress={openNewGrave} />
-          <Button label="Import" icon="photos" variant="secondary" onPress={openImport} />
-        </StatusView>
-      </ScrollView>
-    </>
+    <EmptyTabView
+      tabTitle="Graves"
+      icon="pin"
+      title="No graves yet"
+      message="Record a grave where it stands, or start from headstone photos you already have."
+    >
+      <Button label="Add grave" icon="add" onPress={openNewGrave} />
+      <Button label="Import" icon="photos" variant="secondary" onPress={openImport} />
+    </EmptyTabView>
   );
 }
 

@@ -1,25 +1,14 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { ScrollView, View } from "react-native";
-import {
-  AppText,
-  Button,
-  Card,
-  ChipScroller,
-  IconButton,
-  ListRow,
-  Screen,
-  SearchField,
-  StatusView,
-  TabHeader,
-} from "@/components/ui";
+import { View } from "react-native";
+import { EmptyTabView } from "@/components/shell/empty-tab-view";
+import { AppText, Button, Card, ChipScroller, IconButton, ListRow, Screen, SearchField } from "@/components/ui";
 import type { PersonOrder } from "@/domain/person-order";
 import { formatCount } from "@/domain/text";
 import { useFocusedValue } from "@/hooks/use-focused-value";
 import { useSelfPerson } from "@/hooks/use-kinship";
 import { type PeopleFilter, usePeopleList } from "@/hooks/use-people-list";
 import { useTable } from "@/hooks/use-records";
-import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 import { ChoiceSheet } from "./choice-sheet";
 import { NoMatchesView } from "./no-matches-view";
 import { PeopleFilters } from "./people-filters";
@@ -36,26 +25,21 @@ const ORDER_OPTIONS = [
 ] as const;
 
 function EmptyPeopleView(): ReactElement {
-  const tabBarInset = useTabBarInset();
   return (
-    <>
-      <TabHeader title="People" />
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>
-        <StatusView
-          icon="people"
-          title="No people yet"
-          message="Start with yourself or someone you remember, or bring a family tree from another app."
-        >
-          <Button label="Add person" icon="add" onPress={() => router.push("/person/new")} />
-          <Button
-            label="Import a family tree"
-            icon="importFile"
-            variant="secondary"
-            onPress={() => router.push("/gedcom/import")}
-          />
-        </StatusView>
-      </ScrollView>
-    </>
+    <EmptyTabView
+      tabTitle="People"
+      icon="people"
+      title="No people yet"
+      message="Start with yourself or someone you remember, or bring a family tree from another app."
+    >
+      <Button label="Add person" icon="add" onPress={() => router.push("/person/new")} />
+      <Button
+        label="Import a family tree"
+        icon="importFile"
+        variant="secondary"
+        onPress={() => router.push("/gedcom/import")}
+      />
+    </EmptyTabView>
   );
 }
 

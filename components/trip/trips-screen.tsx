@@ -1,7 +1,8 @@
 import { orderBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { EmptyTabView } from "@/components/shell/empty-tab-view";
 import {
   Button,
   IconButton,
@@ -10,7 +11,6 @@ import {
   RowGroupCell,
   Screen,
   Section,
-  StatusView,
   TabHeader,
   VirtualList,
 } from "@/components/ui";
@@ -87,16 +87,14 @@ export function TripsScreen(): ReactElement {
   if (trips.size === 0) {
     return (
       <Screen>
-        <TabHeader title="Trips" />
-        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
-          <StatusView
-            icon="route"
-            title="No trips yet"
-            message="Choose the graves you want to visit, and Candlewalk puts them in walking order."
-          >
-            <Button label="New trip" icon="add" onPress={openTripForm} />
-          </StatusView>
-        </ScrollView>
+        <EmptyTabView
+          tabTitle="Trips"
+          icon="route"
+          title="No trips yet"
+          message="Choose the graves you want to visit, and Candlewalk puts them in walking order."
+        >
+          <Button label="New trip" icon="add" onPress={openTripForm} />
+        </EmptyTabView>
       </Screen>
     );
   }

@@ -17,6 +17,8 @@ const FOREGROUND_TIMEOUT_MS = 30_000;
 
 export interface SyncStatus {
   isSyncing: boolean;
+  /** True until the first successful sync, when this device had received no record from the server. */
+  isFirstSyncPending: boolean;
   /** When the records last synced since the account was opened. */
   syncedAtMs: number | null;
   /** Why the last record sync failed, or `null`. */
@@ -59,6 +61,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
   const { database, crashReporter, getNowMs } = context;
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
+    isFirstSyncPending: database.getSyncState().cursor === 0,
     syncedAtMs: null,
     error: null,
     refusalMessages: [],
@@ -97,6 +100,7 @@ export function startAccountSync(context: SyncContext): AccountSync {
     }
     status.setState({
       isSyncing: false,
+      isFirstSyncPending: false,
       error: null,
       syncedAtMs: getNowMs(),
       refusalMessages: recordSync.listRefusalMessages(),

@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { noop, range } from "es-toolkit";
 import { beforeEach, expect, test, vi } from "vitest";
 import { MAX_NOTES_LENGTH } from "@/domain/records";
-import { createSavedUser } from "@/test/api/support/test-client";
+import { createSavedUser, PASSWORD } from "@/test/api/support/test-client";
 import { setUpTestServer } from "@/test/api/support/test-server";
 import { buildPerson } from "@/test/support/record-builders";
-import { openSignedInDevice } from "./support/test-device";
+import { openSignedInDevice, TestDevice } from "./support/test-device";
 
 const server = setUpTestServer();
 let client, device;
@@ -36,6 +36,17 @@ test("the longest notes in a three-byte script sync in both directions", async (
   await device.account.database.commit({ save: { people } });
   await device.syncNow();
   expect((await openSignedInDevice(server, client)).listRecords("people")).toMatchObject(people);
+});
+
+test("the first sync stays pending until it succeeds", async () => {
+  const newDevice = new TestDevice(server.url);
+  await newDevice.accounts.signIn({ email: client.user.email, password: PASSWORD });
+  newDevice.interceptRequest = createLoginPage;
+  await newDevice.syncNow().catch(noop);
+  expect(newDevice.account.sync.status.getState().isFirstSyncPending).toBe(true);
+  newDevice.interceptRequest = null;
+  await newDevice.syncNow();
+  expect(newDevice.account.sync.status.getState().isFirstSyncPending).toBe(false);
 });
 
 test("an edit made during a sync is sent too", async () => {

@@ -7,7 +7,7 @@ import { createJpeg, PASSWORD } from "@/test/api/support/test-client";
 import { buildGrave, buildPhoto } from "@/test/support/record-builders";
 
 /** The app's real account and sync services, on in-memory storage and a network that a test can intercept. */
-class TestDevice {
+export class TestDevice {
   storage = createMemoryStorage();
   keychain = new Map();
   files = new Map();
