@@ -1,4 +1,5 @@
 import { sortGravePeople, sortGravePhotos } from "@/domain/grave";
+import { formatLifespan } from "@/domain/life-date";
 import { formatGraveTitle } from "@/domain/person-name";
 import type { Cemetery, Grave, Person, Photo } from "@/domain/records";
 import type { RecordTables } from "./record-store";
@@ -7,6 +8,8 @@ import type { RecordTables } from "./record-store";
 export interface GraveSummary {
   grave: Grave;
   title: string;
+  /** Distinguishes namesakes. It is empty unless the grave has exactly one person. */
+  lifespan: string;
   cemetery: Cemetery | undefined;
   people: Person[];
   /** The cover photo is first. */
@@ -21,6 +24,7 @@ export function summarizeGrave(
   return {
     grave,
     title: formatGraveTitle(people),
+    lifespan: people.length === 1 ? formatLifespan(people[0]) : "",
     cemetery: tables.cemeteries.get(grave.cemeteryId),
     people,
     photos: sortGravePhotos(tables.photos.listReferencing(grave.id)),

@@ -8,12 +8,15 @@ interface GraveRowProps extends Omit<ListRowProps, "title"> {
   summary: GraveSummary;
 }
 
-/** The subtitle defaults to the cemetery and the plot note. */
-export function GraveRow({ summary: { grave, title, cemetery, photos }, ...rowProps }: GraveRowProps): ReactElement {
+/** The subtitle defaults to the lifespan, the cemetery and the plot note. */
+export function GraveRow({
+  summary: { grave, title, lifespan, cemetery, photos },
+  ...rowProps
+}: GraveRowProps): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(cemetery?.name, grave.plotNote)}
+      subtitle={joinDetails(lifespan, cemetery?.name, grave.plotNote)}
       leading={<PhotoImage photoId={photos[0]?.id} className="size-14 rounded-lg" />}
       {...rowProps}
     />

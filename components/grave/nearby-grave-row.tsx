@@ -11,7 +11,7 @@ export function NearbyGraveRow({ grave, origin }: { grave: Grave; origin: Coordi
   const getSummary = useGraveSummarizer();
   const summary = getSummary(grave);
   const distanceText = origin && `${formatDistance(getDistanceM(origin, grave))} away`;
-  const lines = [joinDetails(summary.cemetery?.name, distanceText), grave.plotNote];
+  const lines = [joinDetails(summary.cemetery?.name, distanceText), joinDetails(summary.lifespan, grave.plotNote)];
   return (
     <GraveRow
       summary={summary}

@@ -1,11 +1,11 @@
-import { difference, union, xor } from "es-toolkit";
+import { difference, partition, union, xor } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { GraveRow } from "@/components/grave/grave-row";
 import { NoGraveMatchesView } from "@/components/grave/no-grave-matches-view";
 import { AppText, Button, RowGroupCell, SearchField, VirtualList } from "@/components/ui";
 import type { Grave } from "@/domain/records";
-import { formatInteger } from "@/domain/text";
+import { formatInteger, joinDetails } from "@/domain/text";
 import { STOP_LIMIT_MESSAGE } from "@/domain/trip";
 import { useGraveSearch } from "@/hooks/use-grave-search";
 import { useGraveSummarizer } from "@/hooks/use-grave-summary";
@@ -25,7 +25,10 @@ export function GraveChecklist({ graves, selectedIds, maxCount, onChange, header
   const [query, setQuery] = useState("");
   const getSummary = useGraveSummarizer();
   // Not sorted by distance, because rows would move under the finger as the position changes.
-  const matches = useGraveSearch(graves, query, null);
+  const searchResults = useGraveSearch(graves, query, null);
+  const [preselectedIds] = useState(selectedIds);
+  const [preselectedMatches, otherMatches] = partition(searchResults, ({ id }) => preselectedIds.includes(id));
+  const matches = [...preselectedMatches, ...otherMatches];
   const matchIds = matches.map((grave) => grave.id);
   const canSelectMore = selectedIds.length < maxCount && matchIds.some((id) => !selectedIds.includes(id));
 
@@ -71,7 +74,7 @@ export function GraveChecklist({ graves, selectedIds, maxCount, onChange, header
         <RowGroupCell isFirst={index === 0} isLast={index === matches.length - 1}>
           <GraveRow
             summary={getSummary(grave)}
-            subtitle={grave.plotNote}
+            subtitle={joinDetails(getSummary(grave).lifespan, grave.plotNote)}
             isChecked={selectedIds.includes(grave.id)}
             onPress={() => changeSelection(xor(selectedIds, [grave.id]))}
           />

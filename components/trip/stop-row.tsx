@@ -29,13 +29,18 @@ interface StopRowProps extends Pick<ListRowProps, "onPress" | "hasChevron"> {
 
 export function StopRow({ details, stop, ...rowProps }: StopRowProps): ReactElement {
   const getSummary = useGraveSummarizer();
-  const { title, cemetery } = getSummary(stop.grave);
+  const { title, lifespan, cemetery } = getSummary(stop.grave);
   const index = details.stops.indexOf(stop);
   const otherCemetery = cemetery === details.cemetery ? undefined : cemetery;
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(describeStop(stop, details.stops[index - 1]), otherCemetery?.name, stop.grave.plotNote)}
+      subtitle={joinDetails(
+        describeStop(stop, details.stops[index - 1]),
+        lifespan,
+        otherCemetery?.name,
+        stop.grave.plotNote,
+      )}
       leading={<StopBadge stopNumber={index + 1} state={stop.state} isNext={stop === details.pendingStops[0]} />}
       {...rowProps}
     />

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { PhotoImage } from "@/components/photo/photo-image";
 import { Button, Card, ListRow } from "@/components/ui";
 import { isWithinWalkingRange } from "@/domain/guidance";
-import { formatLifespan } from "@/domain/life-date";
 import type { Grave } from "@/domain/records";
 import { joinDetails } from "@/domain/text";
 import type { Arrival } from "@/hooks/use-arrival";
@@ -22,10 +21,10 @@ interface TargetCardProps {
 /** Identifies the grave over the last meters, and offers corrections for when the GPS or the pin is wrong. */
 export function TargetCard({ grave, arrival, children }: TargetCardProps): ReactElement {
   const getSummary = useGraveSummarizer();
-  const { title, people, photos } = getSummary(grave);
+  const { title, lifespan, people, photos } = getSummary(grave);
   const { fix } = arrival.position;
   const kinship = useGraveKinship(people);
-  const lines = [joinDetails(kinship, people.length === 1 && formatLifespan(people[0])), grave.plotNote];
+  const lines = [joinDetails(kinship, lifespan), grave.plotNote];
   return (
     <View>
       <Card>

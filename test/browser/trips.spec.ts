@@ -90,6 +90,13 @@ test("Add to trip inserts a grave along the planned route", async ({ phone }) =>
   await expect(getStopRows(phone)).toHaveText([/Ana/, /Bruno/, /Clara/]);
 });
 
+test("a preselected grave is listed first", async ({ phone }) => {
+  const records = buildCemeteryRecords(FOUR_GRAVES);
+  await phone.saveRecords(records);
+  await phone.pushRoute(`/trip/new?graveIds=${records.graves[2].id}`);
+  await expect(phone.page.getByRole("checkbox").first()).toBeChecked();
+});
+
 test("with location denied, the route starts from the first ticked grave", async ({ phone }) => {
   await phone.updateSimulator({ locationPermission: "denied" });
   await phone.saveRecords(buildCemeteryRecords(FOUR_GRAVES));
