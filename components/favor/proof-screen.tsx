@@ -4,7 +4,16 @@ import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { LocationNotice } from "@/components/map/location-notice";
 import { PhotoField } from "@/components/photo/photo-field";
-import { AppText, Button, FieldError, FormTextField, LoadingView, ScrollScreen, Section } from "@/components/ui";
+import {
+  AppText,
+  Button,
+  FieldError,
+  FormTextField,
+  LoadingView,
+  Notice,
+  ScrollScreen,
+  Section,
+} from "@/components/ui";
 import { type Favor, MAX_FAVOR_TEXT_LENGTH, MAX_PROOF_PHOTOS, type Proof, proofFormSchema } from "@/domain/api/favors";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { useOpenAccount } from "@/hooks/use-account";
@@ -13,7 +22,9 @@ import { useFavor, useFavorChange } from "@/hooks/use-favors";
 import { usePosition } from "@/hooks/use-position";
 import { useProofDrafts, useStoredProofDraft } from "@/hooks/use-proof-draft";
 import { sendProof } from "@/services/favors/favor-requests";
+import { findAllowedAction } from "./favor-action-button";
 import { FavorFallbackScreen } from "./favor-fallback-screen";
+import { describeStatus, STATUS_TAGS } from "./favor-wording";
 import { OfflineNotice } from "./query-status";
 
 function ProofForm({ favor, defaultValues }: { favor: Favor; defaultValues: Proof }): ReactElement {
@@ -24,6 +35,7 @@ function ProofForm({ favor, defaultValues }: { favor: Favor; defaultValues: Proo
   const { fix, status } = usePosition();
   const { control, getValues, handleSubmit } = useForm({ resolver: zodResolver(proofFormSchema), defaultValues });
   const photos = useController({ control, name: "photoIds" });
+  const canSubmit = findAllowedAction(favor, ["submit"]) !== undefined;
   const photoError = photos.fieldState.error?.message;
 
   function saveDraft(): void {
@@ -46,11 +58,18 @@ function ProofForm({ favor, defaultValues }: { favor: Favor; defaultValues: Proo
   }
 
   return (
-    <ScrollScreen title="Proof" footer={<Button label="Send proof" onPress={() => handleSubmit(submitProof)()} />}>
-      <AppText color="muted">
-        Photograph the grave{favor.type === "photo" ? "" : " with the lit candle"}, with its name in view. Send the
-        photos before you leave the cemetery.
-      </AppText>
+    <ScrollScreen
+      title="Proof"
+      footer={<Button label="Send proof" disabled={!canSubmit} onPress={() => handleSubmit(submitProof)()} />}
+    >
+      {canSubmit ? (
+        <AppText color="muted">
+          Photograph the grave{favor.type === "photo" ? "" : " with the lit candle"}, with its name in view. Send the
+          photos before you leave the cemetery.
+        </AppText>
+      ) : (
+        <Notice tone="warning" title={STATUS_TAGS[favor.status].label} message={describeStatus(favor)} />
+      )}
       <OfflineNotice message="Your photos stay here. Send them from a spot in the cemetery that has a signal." />
       <LocationNotice status={status} fallback="Your position shows that you are at the cemetery." />
       <Section title="Photos">

@@ -75,6 +75,15 @@ test("proof that fails to upload survives a restart and is sent later", async ({
   expect((await getFavor(requester, favorId)).proof).toEqual({ photoIds: [expect.any(String)], note: "Lit at dusk" });
 });
 
+test("the proof form says when its favor has been cancelled", async ({ openPhone }) => {
+  const { phone, requester, grave } = await openFavorAsHelper(openPhone);
+  await phone.pressButton("Accept favor");
+  await phone.pressButton("Add proof");
+  await requester.deleteRecords({ graves: [grave] });
+  await expect(phone.getText("there is no need to go")).toBeVisible();
+  await expect(phone.getButton("Send proof")).toBeDisabled();
+});
+
 test("a helper finds an accepted favor from far away and hands it back", async ({ openPhone }) => {
   const { phone, requester, favorId } = await openFavorAsHelper(openPhone);
   await phone.pressButton("Accept favor");

@@ -9,7 +9,7 @@ export async function openFavorAsHelper(openPhone) {
   const { id: favorId } = await requestFavor(requester, grave.id);
   const { phone } = await openSignedInPhone(openPhone);
   await phone.pushRoute(`/favor/${favorId}`);
-  return { phone, requester, favorId };
+  return { phone, requester, grave, favorId };
 }
 
 export async function takeProofPhoto(phone) {
