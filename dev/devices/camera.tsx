@@ -3,7 +3,7 @@ import type { Camera, CameraPreviewProps } from "@/services/device/camera";
 import { phoneCamera } from "@/services/device/phone/camera";
 import { drawHeadstone } from "../samples/draw-headstone";
 import { useSimulator } from "../simulator";
-import { browserPhotoLibrary } from "./photo-library";
+import { getLastAddedPhotoUri } from "./photo-library";
 
 const SAMPLE_INSCRIPTIONS = [
   ["ANA REYES", "1931 - 2004"],
@@ -13,13 +13,11 @@ const SAMPLE_INSCRIPTIONS = [
 
 let capturedCount = 0;
 
-/** Returns the newest library photo or a drawn headstone, depending on `cameraSource`. */
+/** Returns the last added library photo or a drawn headstone, depending on `cameraSource`. */
 async function createSceneUri(): Promise<string> {
-  if (useSimulator.getState().cameraSource === "library") {
-    const { assets } = await browserPhotoLibrary.listAssets(1);
-    if (assets.length > 0) {
-      return assets[0].uri;
-    }
+  const photoUri = getLastAddedPhotoUri();
+  if (photoUri && useSimulator.getState().cameraSource === "library") {
+    return photoUri;
   }
   const lines = SAMPLE_INSCRIPTIONS[capturedCount % SAMPLE_INSCRIPTIONS.length];
   return URL.createObjectURL(await drawHeadstone(lines, capturedCount));

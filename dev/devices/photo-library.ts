@@ -14,8 +14,10 @@ export interface LibraryPhoto {
 
 const objectStore = createStore("candlewalk-library", "photos");
 const objectUrlsById = new Map<string, string>();
+let lastAddedPhoto: LibraryPhoto | undefined;
 
 export function addLibraryPhoto(photo: LibraryPhoto): Promise<void> {
+  lastAddedPhoto = photo;
   return set(photo.id, photo, objectStore);
 }
 
@@ -36,6 +38,10 @@ function toLibraryAsset({ id, blob, takenAtMs }: LibraryPhoto): LibraryAsset {
   const uri = objectUrlsById.get(id) ?? URL.createObjectURL(blob);
   objectUrlsById.set(id, uri);
   return { id, uri, takenAtMs };
+}
+
+export function getLastAddedPhotoUri(): string | undefined {
+  return lastAddedPhoto && toLibraryAsset(lastAddedPhoto).uri;
 }
 
 export const browserPhotoLibrary: PhotoLibrary = {

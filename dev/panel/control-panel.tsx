@@ -99,7 +99,7 @@ function PhoneFieldset({ controls: { updateSimulator } }: PanelProps): ReactElem
       <SelectField
         label="Camera"
         value={state.cameraSource}
-        options={{ sample: "Drawn headstone", library: "Newest library photo", webcam: "Webcam", denied: "Denied" }}
+        options={{ sample: "Drawn headstone", library: "Last added photo", webcam: "Webcam", denied: "Denied" }}
         onChange={(cameraSource) => updateSimulator({ cameraSource })}
       />
       <RangeField
