@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { useRef, useState } from "react";
 import { UserFacingError } from "@/domain/user-facing-error";
 import { createDefectReporter } from "@/services/defect-reporter";
-import { showDialog } from "@/store/dialog-store";
+import { showAlert } from "@/store/dialog-store";
 import { useDevices } from "./use-app-services";
 
 export function getErrorMessage(error: unknown): string {
@@ -14,7 +14,7 @@ export function useErrorDialog(): (error: unknown) => void {
   const reportDefect = createDefectReporter(useDevices().crashReporter);
   return (error) => {
     reportDefect(error);
-    void showDialog({ title: "That did not work", message: getErrorMessage(error), choices: [], cancelLabel: "OK" });
+    showAlert("That did not work", getErrorMessage(error));
   };
 }
 

@@ -2,7 +2,7 @@ import { type Coordinates, findNearest, getDistanceM } from "../geo";
 import { type Cemetery, DEFAULT_CEMETERY_RADIUS_M, type Draft, MAX_CEMETERY_RADIUS_M, sanitizeText } from "../records";
 import { foldText } from "../text";
 
-const SUGGESTION_DISTANCE_M = 1000;
+export const SUGGESTION_DISTANCE_M = 1000;
 export const UNNAMED_CEMETERY = "Unnamed cemetery";
 
 export type CemeterySuggestion = Pick<Cemetery, "name" | "lat" | "lng" | "radiusM">;

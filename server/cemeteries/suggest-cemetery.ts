@@ -1,10 +1,9 @@
 import { groupBy, round, sortBy } from "es-toolkit";
 import { type Coordinates, getDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "@/domain/geo";
-import { type CemeterySuggestion, UNNAMED_CEMETERY } from "@/domain/grave";
+import { type CemeterySuggestion, SUGGESTION_DISTANCE_M, UNNAMED_CEMETERY } from "@/domain/grave";
 import { foldText } from "@/domain/text";
 import type { CemeteryCandidate, CemeteryRepository } from "./repository";
 
-const SUGGESTION_DISTANCE_M = 1000;
 /** About 100 m. */
 const CENTER_DECIMALS = 3;
 
