@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { FieldError, Notice, OverlayHost, Sheet, SwitchRow } from ".";
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true, useNavigation: jest.fn() }));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("@/hooks/use-app-services", () => ({ useDevices: () => ({ crashReporter: null }) }));
