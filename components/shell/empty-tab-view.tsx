@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { StatusView, TabHeader } from "@/components/ui";
 import { useIsGuest } from "@/hooks/use-account";
-import { getErrorMessage } from "@/hooks/use-async-action";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
 
@@ -10,7 +9,11 @@ type StatusContent = ComponentProps<typeof StatusView>;
 
 function describeFirstSync(error: unknown): StatusContent {
   return error
-    ? { icon: "warning", title: "Your records have not arrived yet", message: getErrorMessage(error) }
+    ? {
+        icon: "warning",
+        title: "Your records have not arrived yet",
+        message: "Settings shows why this phone could not sync.",
+      }
     : { icon: "sync", title: "Getting your records", message: "What you saved on your account will appear here." };
 }
 
