@@ -1,8 +1,9 @@
 import { cva } from "class-variance-authority";
 import { delay } from "es-toolkit";
 import { selectionAsync } from "expo-haptics";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { Platform, Pressable } from "react-native";
+import { create } from "zustand";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { mergeClassNames } from "@/utils/class-names";
 import { AppText, type TextColor } from "./app-text";
@@ -10,8 +11,11 @@ import { Icon } from "./icon";
 import type { IconName } from "./icon-glyphs";
 import { Spinner } from "./progress";
 
-/** A local save finishes between the two taps of a double tap, so the button stays disabled for this long. */
+/** A local save finishes between the two taps of a double tap, so buttons stay disabled for this long. */
 const DOUBLE_TAP_INTERVAL_MS = 350;
+
+/** Shared by all buttons, because the next screen or a dialog can put another one under the finger. */
+const useDebounceStore = create(() => ({ isDebouncing: false }));
 
 const CONTENT_COLORS = {
   primary: "on-accent",
@@ -58,15 +62,15 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
-  const [isDebouncing, setIsDebouncing] = useState(false);
+  const isDebouncing = useDebounceStore((state) => state.isDebouncing);
   const { runAction, isPending } = useAsyncAction(() => {
     if (Platform.OS === "ios") {
       void selectionAsync();
     }
     const result = onPress();
     if (result instanceof Promise) {
-      setIsDebouncing(true);
-      void delay(DOUBLE_TAP_INTERVAL_MS).then(() => setIsDebouncing(false));
+      useDebounceStore.setState({ isDebouncing: true });
+      void delay(DOUBLE_TAP_INTERVAL_MS).then(() => useDebounceStore.setState({ isDebouncing: false }));
     }
     return result;
   });
