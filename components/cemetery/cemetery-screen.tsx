@@ -35,7 +35,13 @@ function CemeteryForm({ cemetery }: { cemetery: Cemetery }): ReactElement {
 
   return (
     <ScrollScreen title="Edit cemetery" footer={<Button label="Save cemetery" onPress={saveCemetery} />}>
-      <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        hint="Another nearby cemetery of yours with this name is merged into this one."
+        autoCapitalize="words"
+      />
       <Section title="Centre">
         <PinEditor
           position={center}

@@ -42,8 +42,8 @@ export function MatchesSheet({ matches, acceptedMatches, onChange, onClose }: Ma
               separately.
             </AppText>
             <View className="flex-row flex-wrap gap-2">
-              <Chip label="Tick all" onPress={() => onChange(new Set(matches))} />
-              <Chip label="Tick none" onPress={() => onChange(new Set())} />
+              <Chip label="Select all" onPress={() => onChange(new Set(matches))} />
+              <Chip label="Clear" onPress={() => onChange(new Set())} />
             </View>
           </View>
         }

@@ -40,8 +40,8 @@ export function NoMatchesView({ query, filter, onClearFilter, onChooseSelf }: No
   }
   if (filter.type === "ancestors" && !hasSelf) {
     return (
-      <StatusView icon="account" title="Which one is you?" message="Choose yourself to see your ancestors.">
-        <Button label="Choose yourself" onPress={onChooseSelf} />
+      <StatusView icon="account" title="Which one is you?" message="Choose who you are to see your ancestors.">
+        <Button label="Choose who you are" onPress={onChooseSelf} />
       </StatusView>
     );
   }

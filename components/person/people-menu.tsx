@@ -11,12 +11,12 @@ export function PeopleMenu({ onChooseSelf }: { onChooseSelf: () => void }): Reac
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="more" label="More" onPress={() => setIsOpen(true)} />
+      <IconButton icon="more" label="More actions" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <MenuSheet
           title="People"
           items={[
-            { label: hasSelf ? "Change who you are" : "Choose yourself", icon: "account", onPress: onChooseSelf },
+            { label: hasSelf ? "Change who you are" : "Choose who you are", icon: "account", onPress: onChooseSelf },
             { label: "Import a family tree", icon: "importFile", onPress: () => router.push("/gedcom/import") },
             { label: "Export the family tree", icon: "exportFile", onPress: exportGedcom },
           ]}

@@ -58,7 +58,7 @@ export function PersonMenu({ person }: { person: Person }): ReactElement {
 
   return (
     <>
-      <IconButton icon="more" label="More" onPress={() => setOpenSheet("menu")} />
+      <IconButton icon="more" label="More actions" onPress={() => setOpenSheet("menu")} />
       {openSheet === "menu" && <MenuSheet title={name} items={items} onClose={closeSheet} />}
       {openSheet === "mergePicker" && (
         <PersonPicker

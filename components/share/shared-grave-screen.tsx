@@ -41,7 +41,7 @@ export function SharedGraveScreen({ token }: { token: string }): ReactElement {
   return (
     <ScrollScreen
       title="Shared grave"
-      footer={grave && <Button label="Open in maps" icon="openExternal" onPress={() => openMapsApp(grave.position)} />}
+      footer={grave && <Button label="Open in Maps" icon="openExternal" onPress={() => openMapsApp(grave.position)} />}
     >
       {renderContent()}
     </ScrollScreen>

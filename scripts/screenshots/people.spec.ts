@@ -69,7 +69,7 @@ test("person form, long names and merging", async ({ phone }) => {
   await phone.pressButton("How are we related?");
   await captureScreen(phone, "person-relationship-empty");
   await phone.pressButton("Back");
-  await phone.pressButton("More");
+  await phone.pressButton("More actions");
   await phone.pressButton("Merge with a duplicate");
   await pressRow(phone, "Maria Anna Hohenzollern");
   await captureScreen(phone, "person-merge");

@@ -52,7 +52,7 @@ for (const [name, createLink] of Object.entries(LINK_FACTORIES)) {
 
     const phone = await openPhone();
     await phone.openRoute(`/g/${token}`);
-    await phone.getButton(/^(Open in maps|Go back)$/).waitFor();
+    await phone.getButton(/^(Open in Maps|Go back)$/).waitFor();
     await captureScreen(phone, `share-screen-${name}`);
   });
 }

@@ -91,7 +91,7 @@ test("exports a grave as a burial with its cemetery and coordinates", async ({ p
   const grave = buildGrave({ cemeteryId: cemetery.id });
   await phone.saveRecords({ cemeteries: [cemetery], graves: [grave], people: [buildPerson({ graveId: grave.id })] });
   await phone.openTab("People");
-  await phone.pressButton("More");
+  await phone.pressButton("More actions");
   const [download] = await Promise.all([
     phone.page.waitForEvent("download"),
     phone.pressButton("Export the family tree"),

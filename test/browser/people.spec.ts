@@ -161,7 +161,7 @@ test("merges a duplicate with its fields, relatives and grave, and undoes the me
   const survivor = buildPerson({ birthDate: "1932", notes: "Taught piano." });
   await phone.saveRecords({ people: [survivor] });
   await openPerson(phone, survivor);
-  await phone.pressButton("More");
+  await phone.pressButton("More actions");
   await phone.pressButton("Merge with a duplicate");
   await getRow(phone, "Ana Reyes").click();
   await phone.page.getByRole("checkbox", { name: "14 March 1931" }).click();
@@ -191,7 +191,7 @@ test("links a saved grave and unlinks it", async ({ phone }) => {
   await phone.pressButton("Link a saved grave");
   await getRow(phone, "Ana Reyes Oak Hill Cemetery").click();
   await expect(getRow(phone, "Ana and Luis Reyes")).toBeVisible();
-  await phone.pressButton("More");
+  await phone.pressButton("More actions");
   await phone.pressButton("Unlink the grave");
   await expect(phone.getButton("Record the grave")).toBeVisible();
 });
@@ -199,7 +199,7 @@ test("links a saved grave and unlinks it", async ({ phone }) => {
 test("deletes a person and restores them with their relations", async ({ phone }) => {
   await openPeopleTab(phone);
   await getRow(phone, "Elena").click();
-  await phone.pressButton("More");
+  await phone.pressButton("More actions");
   await phone.pressButton("Delete person");
   await phone.pressButton("Delete");
   await expect.poll(() => listGivenNames(phone)).toEqual(["Ana", "Luis", "Łucja"]);
