@@ -1,4 +1,4 @@
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 import { range } from "es-toolkit";
 import { beforeEach, expect, test } from "vitest";
 import { createEmail, createSavedUser, PASSWORD, requestCode, signIn } from "./support/test-client";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 import { expect, test } from "vitest";
 import { TestClient } from "./support/test-client";
 import { describeOnEachStorage } from "./support/test-server";

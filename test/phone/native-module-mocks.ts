@@ -4,6 +4,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@react-native-google-signin/google-signin", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("@rnmapbox/maps", () => require("./mapbox-mock").createMapboxMock());
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
@@ -34,6 +35,13 @@ jest.mock("expo-location", () => ({
   },
 }));
 jest.mock("@expo/metro-runtime", () => ({}));
+jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, unregisterTaskAsync: async () => {} }));
+jest.mock("expo-notifications", () => ({
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getLastNotificationResponse: () => null,
+  setNotificationHandler() {},
+  getPermissionsAsync: async () => ({ granted: true }),
+}));
 jest.mock("expo-media-library", () => ({}));
 jest.mock("@/services/device/phone/build-settings", () => ({
   readBuildSettings: () => ({ apiUrl: "http://localhost:3000", mapboxToken: "pk.token", hasCrashlytics: false }),

@@ -4,18 +4,18 @@ import { randomUUID } from "node:crypto";
 import { act, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppServicesContext } from "@/hooks/use-app-services";
+import { mount } from "@/mount";
+import { startAppServices } from "@/services/app-services";
 import { buildCemetery, buildGrave, buildPerson, buildRelation, getPositionAt } from "../support/record-builders";
 
-// `mount` needs Metro's require.context. This replacement starts the same services on the real phone adapters.
-jest.mock("@/mount", () => ({
-  mount(devices) {
-    global.appServices = require("@/services/app-services").startAppServices(devices);
-    return global.appServices;
-  },
-}));
+// `mount` needs Metro's require.context, so the test starts the services on the adapters that main.ts passed to it.
+jest.mock("@/mount", () => ({ mount: jest.fn() }));
+// The services start timers that last as long as the app.
+jest.useFakeTimers();
+const appServices = startAppServices(mount.mock.calls[0][0]);
 
-// The Reanimated mock that expo-router's testing library installs lacks this hook.
-jest.requireMock("react-native-reanimated").useFrameCallback = () => ({ setActive() {} });
+// The Reanimated mock that expo-router's testing library installs lacks several hooks that the app uses.
+Object.assign(jest.requireMock("react-native-reanimated"), jest.requireActual("react-native-reanimated"));
 
 const cemetery = buildCemetery();
 const grave = buildGrave({ cemeteryId: cemetery.id, ...getPositionAt(0, 40) });
@@ -30,7 +30,7 @@ const trip = {
 };
 
 function ServicesProvider({ children }) {
-  return <AppServicesContext value={global.appServices}>{children}</AppServicesContext>;
+  return <AppServicesContext value={appServices}>{children}</AppServicesContext>;
 }
 
 /** Jest has no layout pass, and the map and the tree mount only after one. */
@@ -41,14 +41,17 @@ async function emitLayoutEvents() {
 }
 
 beforeAll(async () => {
-  const { database } = await global.appServices.accounts.continueAsGuest();
+  const { database } = await appServices.accounts.continueAsGuest();
   const relations = [buildRelation("parent", parent, person)];
   await database.commit({
     save: { cemeteries: [cemetery], graves: [grave], people: [person, parent], relations, trips: [trip] },
   });
 });
 
-afterAll(() => global.appServices.accounts.getOpenAccount().close());
+afterAll(async () => {
+  await appServices.accounts.getOpenAccount().close();
+  appServices.queryClient.clear();
+});
 
 test.each([
   ["Graves", "/", "Reyes"],

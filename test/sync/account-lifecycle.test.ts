@@ -1,4 +1,4 @@
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 import { expect, test } from "vitest";
 import { linkCredential, refreshUser } from "@/services/accounts/user-requests";
 import { createSavedUser, PASSWORD, requestCode, signIn } from "@/test/api/support/test-client";
