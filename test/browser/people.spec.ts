@@ -167,7 +167,7 @@ test("merges a duplicate with its fields, relatives and grave, and undoes the me
   await phone.page.getByRole("checkbox", { name: "14 March 1931" }).click();
   await phone.pressButton("Merge");
   await expect(getRow(phone, "Elena Reyes Daughter")).toBeVisible();
-  await expect(getRow(phone, "Ana Reyes Oak Hill Cemetery")).toBeVisible();
+  await expect(getRow(phone, "Ana Reyes Born 1931 · Oak Hill Cemetery")).toBeVisible();
   await expect(phone.getText("Taught piano. Date of birth also recorded as: 1932")).toBeVisible();
   await phone.pressButton("Undo");
   await expect(getRow(phone, "Elena Reyes")).toBeHidden();
@@ -189,7 +189,7 @@ test("shows kinship and its chain once a person is marked as me", async ({ phone
 test("links a saved grave and unlinks it", async ({ phone }) => {
   await openPerson(phone, luis);
   await phone.pressButton("Link a saved grave");
-  await getRow(phone, "Ana Reyes Oak Hill Cemetery").click();
+  await getRow(phone, "Ana Reyes Born 1931 · Oak Hill Cemetery").click();
   await expect(getRow(phone, "Ana and Luis Reyes")).toBeVisible();
   await phone.pressButton("More actions");
   await phone.pressButton("Unlink the grave");
