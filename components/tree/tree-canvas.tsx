@@ -1,7 +1,7 @@
 import { Canvas, DashPathEffect, Group, Path, type SkPath } from "@shopify/react-native-skia";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { type DerivedValue, useDerivedValue, useSharedValue, withDelay, withTiming } from "react-native-reanimated";
+import { type DerivedValue, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import type { Point, TreeLayout } from "@/domain/family/tree-layout";
 import { useColorToken } from "@/hooks/use-color-token";
 import { type Camera, TRANSITION_DURATION_MS } from "./camera";
@@ -10,6 +10,7 @@ import { createCardsPath, createLinePaths } from "./tree-paths";
 const LINE_WIDTH = 1.5;
 const MIN_SCREEN_LINE_WIDTH = 0.6;
 const DASH_INTERVALS = [5, 4];
+const FADE_DURATION_MS = TRANSITION_DURATION_MS * 0.6;
 
 interface TreeCanvasProps {
   layout: TreeLayout;
@@ -36,10 +37,8 @@ function TreeDrawing({ layout, origin, camera, isOverview, colors }: TreeDrawing
     return [{ translateX: x + origin.x * scale }, { translateY: y + origin.y * scale }, { scale }];
   });
 
-  // The drawing appears as the cards arrive at their new positions.
   useEffect(() => {
-    const duration = TRANSITION_DURATION_MS * 0.6;
-    opacity.set(withDelay(duration, withTiming(1, { duration })));
+    opacity.set(withTiming(1, { duration: FADE_DURATION_MS }));
   }, [opacity]);
 
   return (
@@ -57,6 +56,16 @@ function TreeDrawing({ layout, origin, camera, isOverview, colors }: TreeDrawing
   );
 }
 
+/** Appears as the cards arrive at their new positions. Until then the canvas is empty, so it is not redrawn per frame. */
+function DelayedTreeDrawing(props: TreeDrawingProps): ReactElement | null {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsShown(true), FADE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isShown ? <TreeDrawing {...props} /> : null;
+}
+
 /**
  * Draws the lines. When zoomed far out, it also draws every card's outline, as there are too many for native views. The
  * canvas is the size of the view, not of the tree, which could exceed the GPU's texture limit.
@@ -67,7 +76,7 @@ export function TreeCanvas(props: TreeCanvasProps): ReactElement {
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       <Canvas style={StyleSheet.absoluteFill}>
-        <TreeDrawing key={`${cards[0].key}/${cards.length}`} colors={colors} {...props} />
+        <DelayedTreeDrawing key={`${cards[0].key}/${cards.length}`} colors={colors} {...props} />
       </Canvas>
     </View>
   );
