@@ -11,15 +11,24 @@ export function usePositionWatch(onFix: (fix: PositionFix) => void, isEnabled = 
   const [status, setStatus] = useState<LocationStatus>("searching");
   const handleFix = useEffectEvent(onFix);
 
-  useEffect(
-    () => (isVisible && isEnabled ? startPositionWatch(location, (fix) => handleFix(fix), setStatus) : undefined),
-    [isEnabled, isVisible, location],
-  );
+  useEffect(() => {
+    if (!isVisible || !isEnabled) {
+      return undefined;
+    }
+    const stopWatch = startPositionWatch(location, (fix) => handleFix(fix), setStatus);
+    return () => {
+      stopWatch();
+      // The user can move while the watch is stopped, so its last fix is no longer their position.
+      setStatus("searching");
+    };
+  }, [isEnabled, isVisible, location]);
   return status;
 }
 
 export interface PositionState {
   fix: PositionFix | null;
+  /** Kept while there is no current fix, so that a list sorted by distance does not reorder. */
+  lastKnownFix: PositionFix | null;
   status: LocationStatus;
 }
 
@@ -31,5 +40,5 @@ export function usePosition(minChangeM = 3): PositionState {
       setFix(nextFix);
     }
   });
-  return { fix: status === "precise" || status === "approximate" ? fix : null, status };
+  return { fix: status === "precise" || status === "approximate" ? fix : null, lastKnownFix: fix, status };
 }

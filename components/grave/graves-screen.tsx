@@ -68,7 +68,7 @@ function GravesBrowser(): ReactElement {
           <GravesMap cemeteries={cemeteries} position={position} topInset={headerHeight} addButton={addButton} />
         </View>
       )}
-      {!isMapShown && <GravesList origin={position.fix} addButton={addButton} />}
+      {!isMapShown && <GravesList origin={position.lastKnownFix} addButton={addButton} />}
     </>
   );
 }

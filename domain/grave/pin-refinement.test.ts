@@ -96,3 +96,12 @@ test("a fix that is accurate to only 149 km still gives a pin that can be saved"
   const pin = averageFixes([{ ...getPositionAt(0, 0), accuracyM: 149_000, timestampMs: 0 }]);
   expect(graveDraftSchema.shape.pin.safeParse(pin).success).toBe(true);
 });
+
+test("accepts live fixes on a device whose clock is five minutes ahead", () => {
+  const refinement = [0, 1000, 2000].reduce(
+    (state, timestampMs) =>
+      refinePin(state, { ...getPositionAt(0, 0), accuracyM: 5, timestampMs }, timestampMs + 300_000),
+    INITIAL_PIN_REFINEMENT,
+  );
+  expect(refinement.fixes).toHaveLength(2);
+});

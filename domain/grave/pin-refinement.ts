@@ -6,6 +6,7 @@ import type { Pin } from "./grave-draft";
 export const MAX_GOOD_ACCURACY_M = 20;
 
 const MAX_FIX_AGE_MS = 10_000;
+const MAX_DELIVERY_JITTER_MS = 500;
 /** GPS errors are correlated over minutes, so further fixes add the risk of drift but no precision. */
 const MAX_AVERAGED_FIX_COUNT = 30;
 /** A single distant fix is usually a reflected signal. */
@@ -17,6 +18,8 @@ export interface PinRefinement {
   readonly consecutiveOutlierCount: number;
   /** A held pin ignores further fixes. */
   readonly isHeld: boolean;
+  /** The last fix received, including an ignored one. */
+  readonly lastArrival?: { timestampMs: number; ageMs: number };
 }
 
 export const INITIAL_PIN_REFINEMENT: PinRefinement = { fixes: [], consecutiveOutlierCount: 0, isHeld: false };
@@ -49,11 +52,8 @@ function isCorrection(fixes: readonly PositionFix[], fix: PositionFix): boolean 
   return fixes.every(({ accuracyM }) => fix.accuracyM * 2 <= accuracyM) && speedMPerS > MAX_WALKING_SPEED_M_PER_S;
 }
 
-export function refinePin(refinement: PinRefinement, fix: PositionFix, nowMs: number): PinRefinement {
-  const { fixes, isHeld } = refinement;
-  if (isHeld || nowMs - fix.timestampMs > MAX_FIX_AGE_MS) {
-    return refinement;
-  }
+function addFix(refinement: PinRefinement, fix: PositionFix): PinRefinement {
+  const { fixes } = refinement;
   const pin = fixes.length > 0 ? averageFixes(fixes) : fix;
   if (getDistanceM(pin, fix) <= Math.hypot(pin.accuracyM, fix.accuracyM)) {
     const nextFixes = [...fixes, fix].slice(-MAX_AVERAGED_FIX_COUNT);
@@ -68,4 +68,17 @@ export function refinePin(refinement: PinRefinement, fix: PositionFix, nowMs: nu
   return consecutiveOutlierCount < DEPARTURE_FIX_COUNT
     ? { fixes, consecutiveOutlierCount, isHeld: false }
     : { fixes: dropDepartureFixes(fixes, fix), consecutiveOutlierCount, isHeld: true };
+}
+
+export function refinePin(refinement: PinRefinement, fix: PositionFix, nowMs: number): PinRefinement {
+  const { isHeld, lastArrival } = refinement;
+  const { timestampMs } = fix;
+  const ageMs = nowMs - timestampMs;
+  // Fixes can carry satellite time. Successive fixes of the same age are live, and the device's clock is ahead.
+  const isClockOffset =
+    lastArrival !== undefined &&
+    timestampMs > lastArrival.timestampMs &&
+    Math.abs(ageMs - lastArrival.ageMs) <= MAX_DELIVERY_JITTER_MS;
+  const isStale = ageMs > MAX_FIX_AGE_MS && !isClockOffset;
+  return { ...(isHeld || isStale ? refinement : addFix(refinement, fix)), lastArrival: { timestampMs, ageMs } };
 }

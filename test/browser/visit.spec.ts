@@ -101,3 +101,12 @@ test("arriving by Navigate here counts as the grave's last visit", async ({ phon
   await phone.pressButton("Arrived");
   await expect(phone.getText("Last visited")).toBeVisible();
 });
+
+test("a position from before the app went to the background does not enable Arrived", async ({ phone }) => {
+  await phone.updateSimulator({ position: getPositionAt(0, 35) });
+  await startVisit(phone);
+  await expect(phone.getButton("Arrived")).toBeEnabled();
+  await phone.updateSimulator({ positionSource: "none" });
+  await expect(phone.getText("Finding your position")).toBeVisible();
+  await expect(phone.getButton("Arrived")).toBeDisabled();
+});
