@@ -32,15 +32,16 @@ function SearchResults({ position }: { position: Coordinates }): ReactElement {
 }
 
 export function NearbyFavors(): ReactElement {
-  const { fix, status } = usePosition(SEARCH_STEP_M);
+  const { fix, lastKnownFix, status } = usePosition(SEARCH_STEP_M);
+  const position = status === "searching" ? lastKnownFix : fix;
   const { data: ownFavors = [] } = useOwnFavors();
   const acceptedFavors = ownFavors.filter((favor) => favor.role === "helper" && favor.status === "accepted");
   return (
     <>
       <FavorSection title="You are helping" favors={acceptedFavors} />
       <LocationNotice status={status} fallback="Favors near you are found by your position." />
-      {fix && <SearchResults position={fix} />}
-      {status === "searching" && <LoadingView label="Finding your position" />}
+      {position && <SearchResults position={position} />}
+      {status === "searching" && !position && <LoadingView label="Finding your position" />}
     </>
   );
 }
