@@ -34,6 +34,8 @@ export const syncResponseSchema = z.object({
   missingPhotoIds: z.array(idSchema),
   cursor: z.int(),
   hasMore: z.boolean(),
+  /** The server was restored from a backup, and lacks records that it once acknowledged. */
+  wasCursorAhead: z.boolean(),
   serverTime: timestampSchema,
 });
 export type SyncResponse = z.output<typeof syncResponseSchema>;

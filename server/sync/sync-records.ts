@@ -76,19 +76,21 @@ async function exchangeRecords(
   ownerId: string,
   batch: RecordBatch,
   cursor: number,
-): Promise<Pick<SyncResponse, "records" | "hasMore" | "cursor">> {
+): Promise<Pick<SyncResponse, "records" | "hasMore" | "cursor" | "wasCursorAhead">> {
   // Most requests are polls that find nothing, and taking the lock would cost each of them a disk write.
   if (Object.keys(batch).length === 0 && cursor === (await context.storage.records.getLastSequence(ownerId))) {
-    return { records: {}, hasMore: false, cursor };
+    return { records: {}, hasMore: false, cursor, wasCursorAhead: false };
   }
   return runWithUserLock(context, ownerId, async (repositories) => {
     const previousSequence = await repositories.records.getLastSequence(ownerId);
     await writeBatch(context, repositories, ownerId, batch);
     // A cursor ahead of the account comes from before a database restore.
-    const validCursor = cursor > previousSequence ? 0 : cursor;
+    const wasCursorAhead = cursor > previousSequence;
+    const validCursor = wasCursorAhead ? 0 : cursor;
     const { records, nextCursor } = await readPage(repositories.records, ownerId, validCursor, previousSequence);
     return {
       records,
+      wasCursorAhead,
       hasMore: nextCursor !== undefined,
       // The last page's cursor skips this request's own writes, which the device already has.
       cursor: nextCursor ?? (await repositories.records.getLastSequence(ownerId)),

@@ -53,6 +53,8 @@ export interface LocalDatabase {
   /** Does not restamp the photo. */
   setUploadState(photoId: string, uploadState: UploadState): Promise<void>;
   countUnsynced(): number;
+  /** Queues every record and tombstone to be sent again, without restamping it. */
+  markAllUnsynced(): Promise<void>;
   /** Yields each record that the server has not acknowledged, tombstones included, in its wire format. */
   iterateUnsynced(): Iterable<[TableName, SyncedRecord]>;
   /**
@@ -202,6 +204,10 @@ export async function openLocalDatabase({
         return { photos };
       }),
     countUnsynced: () => sumBy(TABLE_NAMES, (name) => unsyncedRecords[name].size),
+    markAllUnsynced: () =>
+      writeExclusively(() =>
+        mapTables((name) => buckets.listEntries(name).map(([record]): BucketEntry => [record, false])),
+      ),
     *iterateUnsynced() {
       for (const name of TABLE_NAMES) {
         for (const record of unsyncedRecords[name].values()) {

@@ -26,9 +26,7 @@ export async function requeueAllRecords(database: LocalDatabase): Promise<void> 
   if (database.getSyncState().cursor === 0) {
     return;
   }
-  // Restamping is safe here: a guest has one device, so there is no other version to overwrite.
-  const tables = database.records.getState();
-  await database.commit({ save: Object.fromEntries(TABLE_NAMES.map((name) => [name, tables[name].list()])) });
+  await database.markAllUnsynced();
   await database.setSyncState({ ...database.getSyncState(), cursor: 0 });
 }
 
@@ -87,6 +85,9 @@ export function createRecordSync(
       timeoutMs: TRANSFER_TIMEOUT_MS,
     });
     const clockOffsetMs = Date.parse(response.serverTime) - getNowMs();
+    if (response.wasCursorAhead) {
+      await database.markAllUnsynced();
+    }
     await applyVersions(response.records);
     await onPhotosMissing(response.missingPhotoIds);
     await acknowledgePage(page, response.refusals);

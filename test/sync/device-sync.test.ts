@@ -182,3 +182,12 @@ test("a damaged stored value is restored from the server", async () => {
   expect(device.account.database.wasRepaired).toBe(true);
   expect(device.listRecords("people")).toMatchObject([person]);
 });
+
+test("a record that the server lost in a restore is sent again with its original timestamp", async () => {
+  const lostPerson = buildPerson({ updatedAt: "2026-01-01T00:00:00.000Z" });
+  await device.syncNow();
+  await device.account.database.applyServerVersions({ people: [lostPerson] });
+  await device.account.database.setSyncState({ cursor: 99, clockOffsetMs: 0 });
+  await device.syncNow();
+  expect((await client.sync()).records.people).toEqual([lostPerson]);
+});
