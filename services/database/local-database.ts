@@ -38,6 +38,8 @@ interface CommitOptions {
   signal?: AbortSignal;
   /** Receives the share of the saved drafts that are validated, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** Stamps new records with the epoch, so they lose to any edit that another device made under the same id. */
+  isBaseline?: boolean;
 }
 
 /** One account's records on this device. Each write resolves after it is persisted and visible in `records`. */
@@ -134,10 +136,11 @@ export async function openLocalDatabase({
   async function createEditEntries(
     tableName: TableName,
     transaction: Transaction,
+    isBaseline: boolean,
     onChunkValidated: (draftCount: number) => void,
   ): Promise<BucketEntry[]> {
     const nowMs = getNowMs() + syncState.clockOffsetMs;
-    const creationTimestamp = createEditTimestamp(nowMs, undefined);
+    const creationTimestamp = createEditTimestamp(isBaseline ? 0 : nowMs, undefined);
     const entries: BucketEntry<SyncedRecord | Photo>[] = [];
     for (const drafts of chunk<{ id: string }>(transaction.save?.[tableName] ?? [], VALIDATION_CHUNK_SIZE)) {
       if (entries.length > 0) {
@@ -164,13 +167,13 @@ export async function openLocalDatabase({
 
   async function createCommitEntries(
     transaction: Transaction,
-    { signal, onProgress }: CommitOptions,
+    { signal, onProgress, isBaseline = false }: CommitOptions,
   ): Promise<EntriesByTable> {
     const totalCount = sumBy(TABLE_NAMES, (name) => transaction.save?.[name]?.length ?? 0);
     const entriesByTable: EntriesByTable = {};
     let validatedCount = 0;
     for (const name of TABLE_NAMES) {
-      entriesByTable[name] = await createEditEntries(name, transaction, (draftCount) => {
+      entriesByTable[name] = await createEditEntries(name, transaction, isBaseline, (draftCount) => {
         validatedCount += draftCount;
         onProgress?.(validatedCount / totalCount);
         throwIfAborted(signal);

@@ -104,6 +104,12 @@ describe("a repeated import", () => {
     await expectImportToChangeNothing(FAMILY_TEXT);
   });
 
+  test("an earlier edit from another device that imported the same file is kept", async () => {
+    const editedPerson = { ...findPerson("Luis"), givenName: "Lucho", updatedAt: "2020-01-01T00:00:00.000Z" };
+    await database.applyServerVersions({ people: [editedPerson] });
+    expect(findPerson("Lucho")).toEqual(editedPerson);
+  });
+
   test("the same file does not restore a link that was removed", async () => {
     await database.commit({ delete: { relations: [getTables().relations.list()[0].id] } });
     await expectImportToChangeNothing(FAMILY_TEXT);

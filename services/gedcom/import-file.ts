@@ -89,7 +89,7 @@ export async function saveGedcom(
   );
   await database.commit(
     { save: { people, relations } },
-    { signal: options.signal, onProgress: scaleProgress(options.onProgress, PLANNING_SHARE, 1) },
+    { signal: options.signal, onProgress: scaleProgress(options.onProgress, PLANNING_SHARE, 1), isBaseline: true },
   );
   return focusPersonId;
 }
